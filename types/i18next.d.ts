@@ -1,0 +1,7 @@
+import type appText from '@/locales/en/app.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof appText };
+  }
+}
