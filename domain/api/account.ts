@@ -27,6 +27,8 @@ export const ACCOUNT_API = {
     request: z.object({
       decimalSeparator: z.enum(['.', ',']),
       cursor: exportCursorSchema.nullable(),
+      /** The language of the fixed column headers; defaults to that of the user document. */
+      locale: localeSchema.optional(),
     }),
     response: z.object({
       fileName: z.string(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { assignableRoleSchema, emailSchema, idSchema, roleSchema } from '../identity';
+import { assignableRoleSchema, emailSchema, idSchema, localeSchema, roleSchema } from '../identity';
 
 const projectRequestSchema = z.object({ projectId: idSchema });
 const membershipRequestSchema = projectRequestSchema.extend({ membershipId: idSchema });
@@ -16,7 +16,12 @@ export type Invitation = z.infer<typeof invitationSchema>;
 
 export const MEMBERS_API = {
   inviteMember: {
-    request: projectRequestSchema.extend({ email: emailSchema, role: assignableRoleSchema }),
+    request: projectRequestSchema.extend({
+      email: emailSchema,
+      role: assignableRoleSchema,
+      /** The language of the mail; defaults to that of the caller's user document. */
+      locale: localeSchema.optional(),
+    }),
     response: emptySchema,
   },
   listInvitations: {

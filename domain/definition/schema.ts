@@ -51,7 +51,7 @@ export const keySchema = z
 
 export const labelSchema = z.string().trim().min(1).max(MAX_LABEL_LENGTH);
 export const currencyCodeSchema = z.string().regex(/^[A-Z]{3}$/);
-const optionsSchema = z.array(labelSchema).max(MAX_OPTION_COUNT);
+export const optionsSchema = z.array(labelSchema).max(MAX_OPTION_COUNT);
 
 const fieldSchema = z.object({
   key: keySchema,

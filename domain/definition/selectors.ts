@@ -5,6 +5,12 @@ export function getActiveEntityTypes(definition: Definition): EntityType[] {
   return definition.entityTypes.filter((entityType) => !entityType.archived);
 }
 
+export function requireEntityType(definition: Definition, key: string): EntityType {
+  const entityType = findByKey(definition.entityTypes, key);
+  if (!entityType) throw new Error(`the definition has no entity type "${key}"`);
+  return entityType;
+}
+
 export function getActiveFields(entityType: EntityType): Field[] {
   return entityType.fields.filter((field) => !field.archived);
 }

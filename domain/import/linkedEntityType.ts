@@ -91,7 +91,7 @@ function buildResultEntityType(key: string, text: ResultTypeText): EntityType {
 
 /**
  * Adds or replaces `calculator` in `definition`, with a field of `entityType` for each input and
- * output that fits. A cell that the replaced calculator had linked keeps its field.
+ * output that fits. A cell that the replaced calculator showed keeps its field, or its lack of one.
  */
 function linkCalculator(
   definition: Definition,
@@ -101,11 +101,13 @@ function linkCalculator(
 ): Definition {
   const previousCalculator = findByKey(definition.calculators, calculator.key);
   const previousKeys = new Map<string, string>();
+  const unlinkedAddresses = new Set<string>();
   for (const { cell, fieldKey } of [
     ...(previousCalculator?.inputs ?? []),
     ...(previousCalculator?.outputs ?? []),
   ]) {
     if (fieldKey) previousKeys.set(cell, fieldKey);
+    else unlinkedAddresses.add(cell);
   }
 
   const { results } = runCalculator(calculator, getDefaultInputTexts(calculator, '.'), '.');
@@ -113,6 +115,7 @@ function linkCalculator(
   const fieldKeys = new Map<string, string>();
   let { fields } = entityType;
   for (const cell of selectLinkedCells(calculator, availableCount)) {
+    if (unlinkedAddresses.has(cell.cell)) continue;
     const key =
       previousKeys.get(cell.cell) ?? createUniqueKey(`cell_${cell.cell.toLowerCase()}`, fields);
     const field = buildField(key, cell, results?.get(cell.cell), currencyCode);

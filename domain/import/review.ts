@@ -1,5 +1,5 @@
-import { createRangeResolver, isExternalReference, parseReference } from '../formula/addresses';
 import { removeDuplicates } from '../collections';
+import { createRangeResolver, isExternalReference, parseReference } from '../formula/addresses';
 import { findReachableNodes, reverseGraph } from '../graph';
 import type { Sheet, SheetCell } from './sheet';
 
@@ -84,24 +84,24 @@ export function reviewSheet(sheet: Sheet, graph: SheetGraph = buildSheetGraph(sh
 }
 
 export interface CellConnections {
-  /** The inputs that would no longer affect the cell if it were an input, or removed. */
+  /** The inputs that would no longer affect the cells if those were inputs, or removed. */
   upstreamInputs: SheetCell[];
-  /** The outputs that would be removed with the cell. */
+  /** The outputs that would be removed with the cells. */
   downstreamOutputs: SheetCell[];
 }
 
 export function getCellConnections(
   { sheet, graph, outputs }: Review,
-  address: string
+  addresses: readonly string[]
 ): CellConnections {
   const { findUpstream, findDownstream } = createTraversals(sheet, graph);
-  const upstream = findUpstream(graph.precedents.get(address) ?? []);
-  const downstream = findDownstream([address]);
+  const upstream = findUpstream(addresses);
+  const downstream = findDownstream(addresses);
   return {
-    upstreamInputs: sheet.cells.filter(
-      ({ cell, role }) => role === 'input' && cell !== address && upstream.has(cell)
+    upstreamInputs: sheet.cells.filter(({ cell, role }) => role === 'input' && upstream.has(cell)),
+    downstreamOutputs: outputs.filter(
+      ({ cell }) => downstream.has(cell) && !addresses.includes(cell)
     ),
-    downstreamOutputs: outputs.filter(({ cell }) => cell !== address && downstream.has(cell)),
   };
 }
 

@@ -1,7 +1,7 @@
+import { getResultFieldKeys } from '../calculator/linkedRecord';
 import { findByKey } from '../collections';
 import type { Definition, EntityType } from '../definition/schema';
 import { getActiveFields, getInitialStatus } from '../definition/selectors';
-import { getResultFieldKeys } from '../calculator/linkedRecord';
 import type { Role } from '../identity';
 import { applyEntries, buildFieldEntries, buildStatusEntry } from './historyEntries';
 import { getNewValues } from './outboxItem';

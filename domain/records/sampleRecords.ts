@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
+import { getDefaultFieldValues } from '../calculator/defaultFieldValues';
 import { computeResultValues } from '../calculator/linkedRecord';
 import type { Definition, EntityType, Field } from '../definition/schema';
 import {
@@ -11,7 +12,6 @@ import {
 } from '../definition/selectors';
 import { formatDateValue } from './dateValue';
 import type { FieldValue, FieldValues, RecordDocument } from './schema';
-import { getDefaultFieldValues } from '../calculator/defaultFieldValues';
 
 /** One entry per sample record. */
 const SAMPLES = [

@@ -7,10 +7,10 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { FUNCTIONS_REGION } from '@/domain/api/deployment';
 
-import { ensureUserDocument, propagateDisplayName } from './auth/profile';
+import { requestAccountDeletion } from './auth/accountDeletion';
 import { redeemMagicLink, sendMagicLink } from './auth/magicLink';
 import { sendMagicLinkPage } from './auth/magicLinkPage';
-import { requestAccountDeletion } from './auth/accountDeletion';
+import { ensureUserDocument, propagateDisplayName } from './auth/profile';
 import { CallableFactory } from './core/callable';
 import type { ServerContext } from './core/context';
 import { designProject } from './design/designProject';

@@ -15,8 +15,8 @@ import {
   type ApiResponse,
   type PublicApiName,
 } from '@/domain/api';
-import { AppError, type ErrorReason } from '@/domain/errors';
 import { getServerTimeoutSeconds } from '@/domain/api/deployment';
+import { AppError, type ErrorReason } from '@/domain/errors';
 
 import { getCollection, readDocument } from './collections';
 import type { CallerContext, PublicContext, ServerContext } from './context';

@@ -1,6 +1,7 @@
 import type { ApiRequest, ApiResponse } from '@/domain/api';
 import type { ExportCursor } from '@/domain/api/account';
 import { AppError } from '@/domain/errors';
+import type { Locale } from '@/domain/identity';
 import { MAX_EXPORT_PART_BYTES, MEGABYTE } from '@/domain/limits';
 import type { Project } from '@/domain/projects/project';
 
@@ -38,9 +39,10 @@ export async function exportData(
 /** Returns the position at which the part became full, or `null` if everything was written. */
 async function writeProjects(
   context: CallerContext,
-  { cursor, decimalSeparator }: ApiRequest<'exportData'>,
+  request: ApiRequest<'exportData'>,
   zip: ZipWriter
 ): Promise<ExportPosition | null> {
+  const { cursor, decimalSeparator, locale = await readCallerLocale(context) } = request;
   const query = getCollection(context.firestore, 'projects').where(
     'memberIds',
     'array-contains',
@@ -59,7 +61,7 @@ async function writeProjects(
 
   for (const { project, directory } of entries.slice(startIndex)) {
     const projectExport = {
-      ...(await readExportSource(context, project)),
+      ...(await readExportSource(context, project, locale)),
       context,
       project,
       directory,
@@ -77,12 +79,12 @@ async function writeProjects(
 
 async function readExportSource(
   context: CallerContext,
-  project: Project
+  project: Project,
+  locale: Locale
 ): Promise<Pick<ProjectExport, 'definition' | 'formatter'>> {
-  const [{ definition }, memberships, locale] = await Promise.all([
+  const [{ definition }, memberships] = await Promise.all([
     readVersion(context, project.id, project.liveVersionId ?? project.draftVersionId),
     readQuery(getProjectCollection(context.firestore, project.id, 'memberships')),
-    readCallerLocale(context),
   ]);
   const userNames = new Map(memberships.map(({ id, displayName }) => [id, displayName]));
   return {

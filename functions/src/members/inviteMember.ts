@@ -25,7 +25,7 @@ export async function inviteMember(
   return {};
 }
 
-function storeInvitation(
+export function storeInvitation(
   context: CallerContext,
   { projectId, email, role }: InviteRequest
 ): Promise<InvitationNames> {
@@ -67,10 +67,10 @@ function storeInvitation(
 
 async function sendInvitationMail(
   context: CallerContext,
-  { email, role }: InviteRequest,
+  request: InviteRequest,
   names: InvitationNames
 ): Promise<void> {
-  const locale = await readCallerLocale(context);
+  const { email, role, locale = await readCallerLocale(context) } = request;
   const text = getServerText(locale).invitationMail;
   await context.getMailer().sendMail({
     to: email,
