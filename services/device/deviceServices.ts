@@ -1,0 +1,36 @@
+import type { OpenDirectory } from '@/sync/ports';
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  cancelLabel: string;
+  /** One or two: Android alerts have three buttons at most. */
+  actions: { label: string; isDestructive?: boolean }[];
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  base64: string;
+}
+
+/** The platform features that an entry point provides. */
+export interface DeviceServices {
+  openDirectory: OpenDirectory;
+  /** Returns the content of a picked document as base64. */
+  readPickedFile: (uri: string) => Promise<string>;
+  shareFile: (file: SharedFile) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  /** Resolves to the index of the chosen action, or to `null` on cancel. */
+  showConfirmation: (confirmation: Confirmation) => Promise<number | null>;
+}
+
+/** The cache directory that holds the files handed to the share sheet. */
+export const SHARED_FILES_DIRECTORY = 'shared-files';
+
+export async function deleteSharedFiles({
+  openDirectory,
+}: Pick<DeviceServices, 'openDirectory'>): Promise<void> {
+  const directory = openDirectory('cache', SHARED_FILES_DIRECTORY);
+  for (const { name } of await directory.listFiles()) await directory.deleteFile(name);
+}

@@ -1,0 +1,7 @@
+import type { RouteParams } from '@/navigation/routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}
