@@ -1,0 +1,11 @@
+export interface SelectOption<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+/** The props of a control that selects one of several options. */
+export interface SelectionProps<Value extends string> {
+  options: readonly SelectOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
