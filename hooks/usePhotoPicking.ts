@@ -16,8 +16,9 @@ import { useConfirmation } from './useConfirmation';
  * waiting, so that a restored form receives the photo that was taken after Android killed the app.
  */
 export function usePhotoPicking(
-  form: UseFormReturn<FormContent>
-): (fieldKey: string, source: PhotoSource) => void {
+  form: UseFormReturn<FormContent>,
+  fieldKey: string
+): (source: PhotoSource) => void {
   const { t } = useTranslation();
   const { photoFiles } = useAccount().engine;
   const confirmAction = useConfirmation();
@@ -31,30 +32,27 @@ export function usePhotoPicking(
     if (await confirmAction(request)) await Linking.openSettings();
   }
 
-  const { run: receivePhoto } = useAsyncAction(
-    async (fieldKey: string, getPhoto: () => Promise<string | null>) => {
-      form.setValue('pickingPhotoKey', fieldKey);
-      try {
-        const jpegBase64 = await getPhoto();
-        if (jpegBase64 === null) return;
-        form.setValue(`texts.${fieldKey}`, await photoFiles.addPhoto(jpegBase64), {
-          shouldDirty: true,
-          shouldValidate: true,
-        });
-      } catch (error) {
-        if (getErrorReason(error) !== 'camera-denied') throw error;
-        await offerSettings();
-      } finally {
-        form.setValue('pickingPhotoKey', null);
-      }
+  const { run: receivePhoto } = useAsyncAction(async (getPhoto: () => Promise<string | null>) => {
+    form.setValue('pickingPhotoKey', fieldKey);
+    try {
+      const jpegBase64 = await getPhoto();
+      if (jpegBase64 === null) return;
+      form.setValue(`texts.${fieldKey}`, await photoFiles.addPhoto(jpegBase64), {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    } catch (error) {
+      if (getErrorReason(error) !== 'camera-denied') throw error;
+      await offerSettings();
+    } finally {
+      form.setValue('pickingPhotoKey', null);
     }
-  );
+  });
 
   const recoverPhoto = useEffectEvent(() => {
-    const fieldKey = form.getValues('pickingPhotoKey');
-    if (fieldKey !== null) receivePhoto(fieldKey, recoverPendingPhoto);
+    if (form.getValues('pickingPhotoKey') === fieldKey) receivePhoto(recoverPendingPhoto);
   });
   useEffect(() => recoverPhoto(), []);
 
-  return (fieldKey, source) => receivePhoto(fieldKey, () => pickPhoto(source));
+  return (source) => receivePhoto(() => pickPhoto(source));
 }

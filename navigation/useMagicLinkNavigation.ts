@@ -1,10 +1,12 @@
 import type { NavigationContainerRef } from '@react-navigation/native';
-import { addEventListener, getInitialURL, parse } from 'expo-linking';
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/hooks/useRuntime';
 
 import type { RouteParams } from './routes';
+
+const SIGN_IN_URL = /\/sign-in\/?\?code=([\w-]+)/;
 
 /** Opens the MagicLink screen for a sign-in link, whether it launched the app or arrived later. */
 export function useMagicLinkNavigation(
@@ -15,8 +17,8 @@ export function useMagicLinkNavigation(
   useEffect(() => {
     if (!isReady) return undefined;
     async function handleUrl(url: string | null): Promise<void> {
-      const code = url?.includes('sign-in?') ? parse(url).queryParams?.code : undefined;
-      if (typeof code !== 'string' || code === (await magicLinks.readState()).redeemedCode) return;
+      const code = url?.match(SIGN_IN_URL)?.[1];
+      if (code === undefined || code === (await magicLinks.readState()).redeemedCode) return;
       navigation.navigate('MagicLink', { code });
     }
     void getInitialURL().then(handleUrl);

@@ -3,7 +3,7 @@ import type { Project } from '@/domain/projects/project';
 import type { SyncContext } from './context';
 import { getAvailableProject } from './projectMetadata';
 import { ProjectReplica } from './projectReplica';
-import { isBehind, pullPage } from './pull';
+import { applyPage, fetchPage, getInlinePage, isBehind } from './pull';
 import { pushOutbox } from './push';
 import { TaskScheduler } from './scheduler';
 
@@ -11,7 +11,8 @@ import { TaskScheduler } from './scheduler';
 export class ProjectSync {
   readonly replica: ProjectReplica;
   readonly scheduler: TaskScheduler;
-  private isPullRequired = false;
+  /** The calls of `forceSync` that no complete pull has answered yet. */
+  private forcedPullCount = 0;
 
   constructor(
     projectId: string,
@@ -29,7 +30,7 @@ export class ProjectSync {
 
   /** Also pulls when nothing seems outdated, in case the listener is disconnected. */
   forceSync(): Promise<void> {
-    this.isPullRequired = true;
+    this.forcedPullCount += 1;
     return this.scheduler.requestRun();
   }
 
@@ -60,24 +61,23 @@ export class ProjectSync {
     if (hasUnsentItems || hasPulled) this.onSynced(replica);
   }
 
-  /** Pulls one page per run, so that a save during a long download is pushed between pages. */
+  /** Applies one page per run, so that a save during a long download is pushed between pages. */
   private async pullIfOutdated(project: Project): Promise<boolean> {
-    const { cache } = this.replica;
-    const cursors = cache.getCursors();
-    if (project.state === 'draft' || (!this.isPullRequired && !isBehind(cursors, project)))
-      return false;
+    const { replica, context } = this;
+    const isOutdated = (): boolean =>
+      this.forcedPullCount > 0 || isBehind(replica.cache.getCursors(), project);
+    if (project.state === 'draft' || !isOutdated()) return false;
 
+    // The cursors are missing after a cache miss in this run; the next run creates them.
+    const cursors = replica.cache.getCursors();
     if (cursors) {
-      this.isPullRequired = false;
-      const hasMore = await pullPage(this.replica, this.context, project, cursors).catch(
-        (error: unknown) => {
-          this.isPullRequired = true;
-          throw error;
-        }
-      );
-      this.isPullRequired ||= hasMore;
+      const { forcedPullCount } = this;
+      const inlinePage = forcedPullCount === 0 ? getInlinePage(project, cursors) : null;
+      const page = inlinePage ?? (await fetchPage(replica, context, cursors));
+      await applyPage(replica, context, cursors, page);
+      if (!page.hasMore) this.forcedPullCount -= forcedPullCount;
     }
-    if (this.isPullRequired || isBehind(cache.getCursors(), project)) void this.requestSync();
+    if (isOutdated()) void this.requestSync();
     return cursors !== null;
   }
 

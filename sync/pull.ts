@@ -12,21 +12,26 @@ export function isBehind(cursors: Cursors | null, project: Project): boolean {
   return !cursors || Math.min(cursors.recordCursor, cursors.historyCursor) < project.sequenceNumber;
 }
 
-/** Pulls and stores one page, and returns whether the server has more. */
-export async function pullPage(
+export function fetchPage(
+  replica: ProjectReplica,
+  { transport }: SyncContext,
+  { recordCursor, historyCursor }: Cursors
+): Promise<Page> {
+  return transport.callApi('pullChanges', {
+    projectId: replica.projectId,
+    recordCursor,
+    historyCursor,
+  });
+}
+
+/** Stores the page that follows `cursors`, and a notice for each new conflict in it. */
+export async function applyPage(
   replica: ProjectReplica,
   context: SyncContext,
-  project: Project,
-  cursors: Cursors
-): Promise<boolean> {
-  const { recordCursor, historyCursor, initialSequenceNumber } = cursors;
-  const page =
-    getInlinePage(project, cursors) ??
-    (await context.transport.callApi('pullChanges', {
-      projectId: project.id,
-      recordCursor,
-      historyCursor,
-    }));
+  cursors: Cursors,
+  page: Page
+): Promise<void> {
+  const { initialSequenceNumber } = cursors;
 
   // Notices are stored before the cursor, so that a crash repeats one rather than losing it.
   for (const document of page.history) {
@@ -35,14 +40,13 @@ export async function pullPage(
         ? findEntriesToReport(document, context.userId)
         : [];
     if (entries.length > 0)
-      await context.notices.addEntry({ ...document, entries, projectId: project.id });
+      await context.notices.addEntry({ ...document, entries, projectId: replica.projectId });
   }
   await replica.cache.storePage(cursors, page);
-  return page.hasMore;
 }
 
 /** Returns the changes in the project document, if they are exactly what follows `cursors`. */
-function getInlinePage(
+export function getInlinePage(
   { latestChanges, sequenceNumber }: Project,
   { recordCursor, historyCursor }: Cursors
 ): Page | null {

@@ -12,7 +12,7 @@ export function CalculatorRow({
   onPress,
 }: {
   calculator: Calculator;
-  onPress: () => void;
+  onPress?: () => void;
 }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -95,7 +95,13 @@ export function CalculatorView({
       <ScreenHeader
         title={calculator.name}
         subtitle={subtitle}
-        right={<HeaderButton label={t('calculator.reset')} onPress={() => setEditedTexts({})} />}
+        right={
+          <HeaderButton
+            icon="refresh"
+            label={t('calculator.reset')}
+            onPress={() => setEditedTexts({})}
+          />
+        }
       />
       {calculator.inputs.map((input) => (
         <CalculatorInputField

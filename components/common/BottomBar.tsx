@@ -37,7 +37,7 @@ export function BottomBar({ hint, isTransparent, children }: BottomBarProps): Re
           <AppText
             variant="footnote"
             color={hint.color ?? 'secondary'}
-            align="center"
+            align={hint.icon ? undefined : 'center'}
             style={layout.shrink}
           >
             {hint.text}

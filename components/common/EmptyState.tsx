@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 16,
-    paddingTop: 24,
+    paddingTop: 40,
     paddingBottom: 48,
   },
   illustration: { marginBottom: 20 },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,6 +34,8 @@ export function ChatComposer({
   const styles = useStyles();
   const formatter = useFormatter();
   const insets = useSafeAreaInsets();
+  // A multiline input does not always shrink by itself when its text is cleared.
+  const singleLineHeight = TOUCH_TARGET_SIZE * useWindowDimensions().fontScale;
   const { length } = text.trim();
 
   function getLengthHint(): BarHint | undefined {
@@ -59,7 +61,7 @@ export function ChatComposer({
             value={text}
             onChangeText={onChangeText}
             onFocus={onFocus}
-            style={styles.input}
+            style={[styles.input, text === '' && { height: singleLineHeight }]}
           />
           <IconButton
             icon="arrow-up"

@@ -16,6 +16,8 @@ import { ChatBubble, PendingReplyBubble } from './ChatBubble';
 
 interface ChatThreadProps {
   chat: DesignChat;
+  /** True for a design that came from a template or a spreadsheet rather than from this chat. */
+  showsIntroduction: boolean;
   /** The version that Undo would revert, if there is one. */
   undoableVersionId: string | undefined;
   /** The height of whatever covers the bottom of the thread. */
@@ -26,6 +28,7 @@ interface ChatThreadProps {
 
 export function ChatThread({
   chat,
+  showsIntroduction,
   undoableVersionId,
   bottomInset,
   onUndo,
@@ -47,6 +50,7 @@ export function ChatThread({
       onContentSizeChange={() => scrollRef.current?.scrollToEnd()}
       contentContainerStyle={styles.thread}
     >
+      {showsIntroduction && <ChatBubble author="assistant" text={t('chat.introduction')} />}
       {messages.map((message) => (
         <ChatBubble key={message.id} author={message.role} text={message.text}>
           {message.changes.length > 0 && (

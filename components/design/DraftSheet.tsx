@@ -9,28 +9,23 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
-import { findByKey } from '@/domain/collections';
+
 import type { DefinitionChange } from '@/domain/definition/diff';
 import type { EntityType } from '@/domain/definition/schema';
-import {
-  getActiveEntityTypes,
-  getActiveFields,
-  getEntityLabel,
-} from '@/domain/definition/selectors';
+import { getActiveEntityTypes } from '@/domain/definition/selectors';
 import type { SchemaVersion } from '@/domain/projects/project';
+import { useProject } from '@/hooks/useProject';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { CalculatorRow } from '../calculator/CalculatorRow';
-import { AppText } from '../common/AppText';
+
 import { ListCard } from '../common/Card';
-import { EntityIconTile, IconTile } from '../common/IconTile';
-import { layout } from '../common/layout';
+import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SkeletonRows } from '../common/Skeleton';
-import { TextButton } from '../common/TextButton';
+
 import { Touchable } from '../common/Touchable';
-import { FieldSummary } from './FieldSummary';
-import { StatusFlow } from './StatusFlow';
+import { EntitySummary } from './EntitySummary';
 
 export const SHEET_INDEXES = { collapsed: 0, resting: 1, expanded: 2 };
 
@@ -58,6 +53,7 @@ export function DraftSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const projectName = useProject(projectId).name;
 
   function renderEntityType(entityType: EntityType): ReactElement {
     const entityKey = entityType.key;
@@ -66,27 +62,11 @@ export function DraftSheet({
     );
     return (
       <View key={entityKey} style={styles.entityType}>
-        <View style={layout.wideRow}>
-          <EntityIconTile icon={entityType.icon} />
-          <AppText role="heading" variant="headline" style={layout.fill}>
-            {getEntityLabel(entityType)}
-          </AppText>
-          <TextButton
-            variant="callout"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('EntityEditor', { projectId, entityKey })}
-          />
-        </View>
-        <StatusFlow entityType={entityType} />
-        <View>
-          {getActiveFields(entityType).map((field) => (
-            <FieldSummary
-              key={field.key}
-              field={field}
-              change={findByKey(fieldChanges, field.key)}
-            />
-          ))}
-        </View>
+        <EntitySummary
+          entityType={entityType}
+          fieldChanges={fieldChanges}
+          onEdit={() => navigation.navigate('EntityEditor', { projectId, entityKey })}
+        />
       </View>
     );
   }
@@ -125,6 +105,12 @@ export function DraftSheet({
               title={t('design.addSpreadsheet')}
               leading={<IconTile icon="grid" color="green" />}
               onPress={() => navigation.navigate('Import', { projectId })}
+            />
+            <ListRow
+              title={t('project.rename')}
+              subtitle={projectName}
+              leading={<IconTile icon="pencil" color="blue" />}
+              onPress={() => navigation.navigate('RenameProject', { projectId, isDraftEdit: true })}
             />
             {onUndo && (
               <ListRow

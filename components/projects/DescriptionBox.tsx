@@ -64,7 +64,7 @@ export function DescriptionBox({
             style={styles.input}
           />
         </View>
-        <View style={[layout.wrappingRow, styles.footer]}>
+        <View style={layout.wrappingRow}>
           <AppText
             variant="footnote"
             color={description.length > MAX_MESSAGE_LENGTH ? 'red' : 'secondary'}
@@ -76,6 +76,7 @@ export function DescriptionBox({
             icon="sparkles"
             label={t('newProject.build')}
             onPress={submitDescription}
+            style={styles.button}
           />
         </View>
       </View>
@@ -98,5 +99,5 @@ const styles = StyleSheet.create({
     lineHeight: 22,
     textAlignVertical: 'top',
   },
-  footer: { justifyContent: 'space-between' },
+  button: { marginLeft: 'auto' },
 });

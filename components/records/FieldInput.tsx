@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
-import { type Control, useController } from 'react-hook-form';
+import { memo, type ReactElement } from 'react';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { Field } from '@/domain/definition/schema';
 import { CHECKED_TEXT, parseFieldText } from '@/domain/records/formText';
 import type { People } from '@/hooks/useProject';
 import { useFormatter, useRuntime } from '@/hooks/useRuntime';
-import type { PhotoSource } from '@/services/device/photoPicker';
+
 import { describeLimits, describeValueError } from '@/services/i18n/messages';
 import type { FormContent, FormSession } from '@/sync/formDraft';
 
@@ -19,23 +19,21 @@ import { TextField } from '../form/TextField';
 import { PhotoField } from './PhotoField';
 
 interface FieldInputProps {
-  control: Control<FormContent>;
+  form: UseFormReturn<FormContent>;
   field: Field;
   session: FormSession;
   /** The text of the stored value. An edit does not validate a field that still has it. */
   baseText: string;
   people: People;
-  onPickPhoto: (fieldKey: string, source: PhotoSource) => void;
 }
 
 /** The form control for one field. It subscribes to that field alone. */
-export function FieldInput({
-  control,
+export const FieldInput = memo(function FieldInput({
+  form,
   field,
   session,
   baseText,
   people,
-  onPickPhoto,
 }: FieldInputProps): ReactElement {
   const { t } = useTranslation();
   const { DateInput } = useRuntime();
@@ -51,7 +49,11 @@ export function FieldInput({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name: `texts.${field.key}`, rules: { validate: validateText } });
+  } = useController({
+    control: form.control,
+    name: `texts.${field.key}`,
+    rules: { validate: validateText },
+  });
   const frameProps = {
     label: field.label,
     isRequired: field.required,
@@ -128,9 +130,10 @@ export function FieldInput({
           {...frameProps}
           projectId={session.projectId}
           photoId={value}
-          onPick={(source) => onPickPhoto(field.key, source)}
+          form={form}
+          fieldKey={field.key}
           onRemove={() => onChange('')}
         />
       );
   }
-}
+});

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoSource } from '@/services/device/photoPicker';
+import type { UseFormReturn } from 'react-hook-form';
+import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+import type { FormContent } from '@/sync/formDraft';
 
 import { ButtonGroup } from '../common/ButtonGroup';
 import { TextButton } from '../common/TextButton';
@@ -13,18 +15,21 @@ interface PhotoFieldProps extends FieldFrameProps {
   projectId: string;
   /** `''` if there is no photo. */
   photoId: string;
-  onPick: (source: PhotoSource) => void;
+  form: UseFormReturn<FormContent>;
+  fieldKey: string;
   onRemove: () => void;
 }
 
 export function PhotoField({
   projectId,
   photoId,
-  onPick,
+  form,
+  fieldKey,
   onRemove,
   ...frameProps
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
+  const pickPhoto = usePhotoPicking(form, fieldKey);
   const hasPhoto = photoId !== '';
   return (
     <FieldFrame
@@ -40,13 +45,13 @@ export function PhotoField({
             label: t('photo.take'),
             icon: 'camera-outline',
             variant: 'secondary',
-            onPress: () => onPick('camera'),
+            onPress: () => pickPhoto('camera'),
           },
           {
             label: t('photo.choose'),
             icon: 'images-outline',
             variant: 'secondary',
-            onPress: () => onPick('library'),
+            onPress: () => pickPhoto('library'),
           },
         ]}
       />

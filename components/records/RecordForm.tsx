@@ -9,7 +9,7 @@ import type { Role } from '@/domain/identity';
 import { buildFormTexts, type FormTexts, parseTouchedValues } from '@/domain/records/formText';
 import { getNextStatuses } from '@/domain/records/permissions';
 import type { FieldValues } from '@/domain/records/schema';
-import { usePhotoPicking } from '@/hooks/usePhotoPicking';
+
 import type { People } from '@/hooks/useProject';
 import type { FormContent, FormDraft, FormSession } from '@/sync/formDraft';
 
@@ -51,7 +51,7 @@ export function RecordForm({
   const { base, version, decimalSeparator } = session;
   const form = useForm<FormContent>({ defaultValues: draft.content, mode: 'onTouched' });
   const { control, subscribe } = form;
-  const pickPhoto = usePhotoPicking(form);
+
   useEffect(
     () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange?.(values) }),
     [subscribe, onChange]
@@ -75,12 +75,11 @@ export function RecordForm({
     ) : (
       <FieldInput
         key={field.key}
-        control={control}
+        form={form}
         field={field}
         session={session}
         baseText={baseTexts[field.key] ?? ''}
         people={people}
-        onPickPhoto={pickPhoto}
       />
     )
   );

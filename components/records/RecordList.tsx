@@ -76,8 +76,25 @@ export function RecordList(props: RecordListProps): ReactElement {
   const listRef = useRef<FlashListRef<LocalRecord>>(null);
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [options]);
 
+  const addButton = onCreateRecord && (
+    <IconButton
+      icon="add"
+      label={createLabel}
+      color="onAccent"
+      size={30}
+      onPress={onCreateRecord}
+      style={[styles.addButton, { bottom: addButtonOffset }]}
+    />
+  );
+  if (records.length === 0 && props.isLoading) {
+    return (
+      <View style={layout.fill}>
+        <SkeletonRows />
+        {addButton}
+      </View>
+    );
+  }
   if (records.length === 0) {
-    if (props.isLoading) return <SkeletonRows rowCount={7} />;
     return (
       <ScrollScreen background="surface" refreshControl={refreshControl}>
         <EmptyState
@@ -138,16 +155,7 @@ export function RecordList(props: RecordListProps): ReactElement {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: addButtonOffset + ADD_BUTTON_SIZE + SCREEN_MARGIN }}
       />
-      {onCreateRecord && (
-        <IconButton
-          icon="add"
-          label={createLabel}
-          color="onAccent"
-          size={30}
-          onPress={onCreateRecord}
-          style={[styles.addButton, { bottom: addButtonOffset }]}
-        />
-      )}
+      {addButton}
     </View>
   );
 }

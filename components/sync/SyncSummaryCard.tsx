@@ -21,6 +21,7 @@ export function SyncSummaryCard({ status }: { status: SyncStatus }): ReactElemen
   const { pendingCount, unsavedCount, problem } = status;
 
   function renderTile(): ReactElement {
+    if (unsavedCount > 0) return <IconTile icon="alert-circle" color="red" size={44} />;
     if (problem) return <IconTile icon={PROBLEM_ICONS[problem]} color="amber" size={44} />;
     return pendingCount > 0 ? (
       <IconTile icon="sync" color="blue" size={44} />
@@ -29,15 +30,17 @@ export function SyncSummaryCard({ status }: { status: SyncStatus }): ReactElemen
     );
   }
 
-  const idleTitle = t(problem || unsavedCount > 0 ? 'sync.nothingToSync' : 'sync.upToDate');
+  function getTitle(): string {
+    if (unsavedCount > 0) return t('sync.unsaved', { count: unsavedCount });
+    if (pendingCount > 0) return t('sync.toSync', { count: pendingCount });
+    return t(problem ? 'sync.nothingToSync' : 'sync.upToDate');
+  }
   return (
     <Card>
       <View accessible style={layout.wideRow}>
         {renderTile()}
         <View style={layout.fill}>
-          <AppText variant="headline">
-            {pendingCount > 0 ? t('sync.toSync', { count: pendingCount }) : idleTitle}
-          </AppText>
+          <AppText variant="headline">{getTitle()}</AppText>
           <AppText variant="caption" color="secondary">
             {problem && `${t(`banner.${problem}`)} `}
             {lastSyncedAt === null

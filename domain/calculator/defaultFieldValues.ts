@@ -1,12 +1,11 @@
 import type { Definition, EntityType } from '../definition/schema';
 import type { FieldValues } from '../records/schema';
-import { convertToFieldValues } from './linkedRecord';
+import { convertToFieldValues, getRecomputableCalculators } from './linkedRecord';
 
-/** Returns the defaults of the calculator inputs that are linked to fields of `entityType`. */
+/** Returns the input defaults of the calculators that compute fields of `entityType`. */
 export function getDefaultFieldValues(definition: Definition, entityType: EntityType): FieldValues {
   const values: FieldValues = {};
-  for (const calculator of definition.calculators) {
-    if (calculator.linkedEntity !== entityType.key) continue;
+  for (const calculator of getRecomputableCalculators(definition, entityType.key)) {
     const inputs = calculator.inputs.filter(({ defaultValue = null }) => defaultValue !== null);
     const defaults = new Map(inputs.map(({ cell, defaultValue = null }) => [cell, defaultValue]));
     Object.assign(values, convertToFieldValues(inputs, defaults, entityType.fields));

@@ -19,7 +19,10 @@ import { formatCellValue, getNumberKind, getOutputFormat } from './numberFormat'
 type VisibleCell = CalculatorInput | CalculatorOutput;
 
 /** Returns the calculators for which a record of `entityKey` stores every input. */
-function getRecomputableCalculators(definition: Definition, entityKey: string): Calculator[] {
+export function getRecomputableCalculators(
+  definition: Definition,
+  entityKey: string
+): Calculator[] {
   return definition.calculators.filter(
     ({ linkedEntity, inputs }) =>
       linkedEntity === entityKey && inputs.length > 0 && inputs.every(({ fieldKey }) => fieldKey)

@@ -77,6 +77,7 @@ export function DesignChatScreen({ navigation, route }: ScreenProps<'DesignChat'
     <>
       <HeaderButton
         isProminent
+        icon="eye-outline"
         label={t('preview.title')}
         onPress={() => navigation.navigate('Preview', { projectId })}
       />
@@ -99,6 +100,7 @@ export function DesignChatScreen({ navigation, route }: ScreenProps<'DesignChat'
       <View style={styles.threadArea}>
         <ChatThread
           chat={chat}
+          showsIntroduction={version !== null && chat.messages[0]?.index !== 0}
           undoableVersionId={canUndo ? version?.id : undefined}
           bottomInset={Math.max(sheetHeight, keyboardHeight)}
           onUndo={undo.run}

@@ -99,7 +99,9 @@ export function EntityEditorScreen({
         subtitle={t('projects.draft')}
         right={
           version?.source === 'manual' &&
-          version.parentVersionId && <HeaderButton label={t('chat.undo')} onPress={undo.run} />
+          version.parentVersionId && (
+            <HeaderButton icon="arrow-undo-outline" label={t('chat.undo')} onPress={undo.run} />
+          )
         }
       />
       <ListCard>

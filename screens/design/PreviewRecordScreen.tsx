@@ -47,6 +47,7 @@ export function PreviewRecordScreen({
         right={
           <HeaderButton
             isProminent
+            icon="create-outline"
             label={t('common.edit')}
             onPress={() => navigation.navigate('PreviewForm', params)}
           />

@@ -7,6 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { OnlineActionBar } from '@/components/common/OnlineActionBar';
 import { ScrollScreen } from '@/components/common/Screen';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { DefinitionSummary } from '@/components/design/DefinitionSummary';
 import { PublishChangeList } from '@/components/design/PublishChangeList';
 import { UnavailableProject } from '@/components/projects/UnavailableProject';
 import { diffDefinitions } from '@/domain/definition/diff';
@@ -108,7 +109,11 @@ export function PublishScreen({
       {changes.length === 0 && (
         <Notice color="blue" icon="swap-vertical" message={t('publish.layoutOnly')} />
       )}
-      <PublishChangeList changes={changes} published={published} project={project} />
+      {liveVersion ? (
+        <PublishChangeList changes={changes} published={published} project={project} />
+      ) : (
+        <DefinitionSummary definition={published} />
+      )}
     </ScrollScreen>
   );
 }

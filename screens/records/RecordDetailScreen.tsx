@@ -92,6 +92,7 @@ function RecordDetail({ navigation, route, record, entityType }: RecordDetailPro
       {canEdit && (
         <HeaderButton
           isProminent
+          icon="create-outline"
           label={t('common.edit')}
           onPress={() => navigation.navigate('RecordForm', { ...formParams, recordId })}
         />

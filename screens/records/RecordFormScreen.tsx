@@ -108,7 +108,13 @@ export function RecordFormScreen({
         title={t(base.isNew ? 'records.new' : 'records.edit', {
           label: getEntityLabel(entityType),
         })}
-        left={<HeaderButton label={t('common.cancel')} onPress={() => navigation.goBack()} />}
+        left={
+          <HeaderButton
+            icon="close"
+            label={t('common.cancel')}
+            onPress={() => navigation.goBack()}
+          />
+        }
       />
       <RecordForm
         draft={draft}

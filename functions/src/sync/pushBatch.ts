@@ -13,8 +13,8 @@ import type { ItemReceipt } from '../core/collections';
 import { convertToRecordDocument } from './recordDocument';
 import { findWriteRejection } from './writeAccess';
 
-/** Keeps a commit and a response well below Firestore's 10 MiB. */
-const MAX_BATCH_BYTES = 4 * 1024 * 1024;
+/** With the item that crosses it, a commit and a response stay below 4 MB. */
+const MAX_BATCH_BYTES = 3 * 1024 * 1024;
 const MAX_LATEST_CHANGES_BYTES = 16 * 1024;
 
 /** An element of the request. `item` is missing if it is malformed, and `id` too if that is. */
