@@ -14,6 +14,7 @@ import { LOCAL_DEPENDENCIES } from './functions/localDependencies';
 export function createEmulatorContext(): ServerContext {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK_HOST}:${EMULATOR_PORTS.auth}`;
+  process.env.GCLOUD_PROJECT = PROJECT_ID;
   // Keeps the Google libraries from looking for a cloud metadata server.
   process.env.METADATA_SERVER_DETECTION = 'none';
 

@@ -64,20 +64,18 @@ function buildField(entityType: EntityType, phrase: string): Field {
   };
 }
 
-/** Adds the fields in "priority, cost and technician". A listed person renames the template's. */
-export function addListedFields(template: EntityType, fieldList: string): EntityType {
+/** Gives `template` its title field and the fields in a list like "priority, cost and technician". */
+export function applyFieldList(template: EntityType, fieldList: string): EntityType {
   const phrases = fieldList.split(/,|\band\b/).filter((phrase) => formatLabel(phrase) !== '');
-  return phrases.reduce((entityType, phrase) => {
-    if (findByLabel(entityType.fields, phrase)) return entityType;
-    const field = buildField(entityType, phrase);
-    const templatePerson = entityType.fields.find(
-      (other) => other.type === 'person' && template.fields.includes(other)
-    );
-    return upsertField(
-      entityType,
-      field.type === 'person' && templatePerson ? { ...field, key: templatePerson.key } : field
-    );
-  }, template);
+  if (phrases.length === 0) return template;
+  return phrases.reduce(
+    (entityType, phrase) =>
+      upsertField(
+        entityType,
+        findByLabel(template.fields, phrase) ?? buildField(entityType, phrase)
+      ),
+    { ...template, fields: template.fields.slice(0, 1) }
+  );
 }
 
 /** Applies "add X", "remove X" or "rename X to Y", or returns `null` if `message` is none of them. */

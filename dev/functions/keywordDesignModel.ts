@@ -1,4 +1,4 @@
-import { upsertEntityType } from '@/domain/definition/edits';
+import { removeDanglingLinks, upsertEntityType } from '@/domain/definition/edits';
 import type { Definition } from '@/domain/definition/schema';
 import { TEMPLATE_KEYS, type TemplateKey, TEMPLATES } from '@/domain/templates';
 import type { DesignModel, DesignRequest, ModelOutput } from '@/functions/src/design/designModel';
@@ -6,7 +6,7 @@ import { convertToModelDesign } from '@/functions/src/design/modelInput';
 import { convertToDefinition } from '@/functions/src/design/modelOutput';
 import text from '@/locales/en/templates.json';
 
-import { addListedFields, applyCommand } from './keywordCommands';
+import { applyCommand, applyFieldList } from './keywordCommands';
 
 const TEMPLATE_KEYWORDS: Record<TemplateKey, RegExp> = {
   tickets: /ticket|issue|bug|repair|helpdesk/gi,
@@ -47,13 +47,13 @@ function createDesign(description: string): ModelOutput {
   });
   const fieldList = /\bwith ([^.]+)/i.exec(description)?.[1] ?? '';
   const entityTypes = template.entityTypes.map((entityType, index) =>
-    index === 0 ? addListedFields(entityType, fieldList) : entityType
+    index === 0 ? applyFieldList(entityType, fieldList) : entityType
   );
 
   const { name } = text[templateKey];
   return buildOutput(
-    { ...template, entityTypes },
-    `I started from the ${name} template, with the fields that you listed. ${IDENTITY}.`,
+    removeDanglingLinks({ ...template, entityTypes }),
+    `I started from the ${name} template. ${IDENTITY}.`,
     name
   );
 }

@@ -46,7 +46,7 @@ async function captureFirstDesign(session: ScreenshotSession): Promise<void> {
   await captureScreen('preview-record', 'Move to In Progress');
   await phone.goBack();
   await phone.tapButton('Publish…');
-  await captureScreen('publish-first', 'Ticket · fields');
+  await captureScreen('publish-first', 'Publish your app');
   await phone.tapButton('Publish');
   await captureScreen('published', 'Invite your team');
   await phone.tapButton('Open the app');
