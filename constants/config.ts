@@ -1,8 +1,9 @@
 import type { FirebaseOptions } from 'firebase/app';
 
 function requireVariable(name: string, value: unknown): string {
-  if (typeof value !== 'string' || value === '')
+  if (typeof value !== 'string' || value === '') {
     throw new Error(`environment variable ${name} is not set`);
+  }
   return value;
 }
 

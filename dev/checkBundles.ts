@@ -23,8 +23,9 @@ function checkBundle(directory: string): void {
     ...sources.filter((source) => DEV_SOURCE_PATH.test(source)),
     ...[PROJECT_ID, DEV_PASSWORD].filter((text) => bundle.includes(text)),
   ];
-  if (findings.length > 0)
+  if (findings.length > 0) {
     throw new Error(`${path} contains development code: ${findings.join(', ')}`);
+  }
   console.log(
     `${directory}: ${sources.length} modules, ${(bundle.length / 1e6).toFixed(2)} MB, no development code`
   );

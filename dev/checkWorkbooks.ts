@@ -35,8 +35,9 @@ function calculateSheet(sheet: Sheet, worksheet: Worksheet): Map<string, CellRes
   const inputs = new Map(calculator.inputs.map((input) => [input.cell, readDefaultValue(input)]));
   for (const { cell, problem } of sheet.cells) {
     const storedValue = worksheet.cells.get(cell)?.value;
-    if (problem)
+    if (problem) {
       inputs.set(cell, storedValue === undefined ? FORMULA_ERRORS.unsupported : storedValue);
+    }
   }
   return runProgram(compileCalculator(calculator), inputs);
 }
@@ -81,8 +82,9 @@ async function checkDirectory(directory: string | undefined): Promise<void> {
   for (const fileName of (await readdir(directory)).filter((name) => /\.xlsx$/i.test(name))) {
     try {
       const workbook = await readWorkbook(await readFile(join(directory, fileName)));
-      for (const worksheet of workbook.sheets)
+      for (const worksheet of workbook.sheets) {
         checkSheet(fileName, analyzeSheet(workbook, worksheet), worksheet);
+      }
     } catch (error) {
       counts.failed += 1;
       console.log(`${fileName} cannot be imported:`, error);

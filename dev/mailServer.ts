@@ -5,7 +5,6 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 import { INBOX_PORT, LOOPBACK_HOST, SMTP_PORT } from './addresses';
-
 import { findMagicLink, type ReceivedMail } from './inbox';
 
 const receivedMails: ReceivedMail[] = [];

@@ -2,7 +2,7 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Account } from '@/stores/account';
-import type { ProjectOverview } from '@/stores/overviewStore';
+import { getSyncStatus, type ProjectOverview } from '@/stores/overviewStore';
 import type { SyncStatus } from '@/stores/syncStatus';
 
 export const AccountContext = createContext<Account | null>(null);
@@ -17,13 +17,8 @@ export function useProjectOverviews(): ProjectOverview[] {
   return useStore(useAccount().overview, ({ projects }) => projects);
 }
 
-/** Returns the sync status of one project, or of the whole account. */
 export function useSyncStatus(projectId?: string): SyncStatus {
-  return useStore(
-    useAccount().overview,
-    ({ projects, status }) =>
-      projects.find((project) => project.projectId === projectId)?.status ?? status
-  );
+  return useStore(useAccount().overview, (overview) => getSyncStatus(overview, projectId));
 }
 
 /** Returns the system's hint. Requests are attempted whatever it says. */

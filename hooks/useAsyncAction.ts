@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/device/toast';
 import { describeError } from '@/services/i18n/messages';
 
+import { useAnnouncement } from './useAnnouncement';
+
 export interface AsyncAction<Arguments extends unknown[] = []> {
   /** Starts the action, unless it is still running: a double tap acts once. */
   run: (...actionArguments: Arguments) => void;
@@ -27,6 +29,7 @@ export function useAsyncAction<Arguments extends unknown[] = []>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
+  useAnnouncement(hasInlineError ? errorMessage : undefined);
 
   async function runAction(actionArguments: Arguments): Promise<void> {
     if (isRunningRef.current) return;

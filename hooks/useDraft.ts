@@ -45,8 +45,12 @@ export function useDraft(projectId: string): Draft {
     definition: version?.definition ?? EMPTY_DEFINITION,
     async saveDefinition(definition, { name, source = 'manual' } = {}) {
       if (!checkDefinition(definition)) return false;
-      if (name === undefined && dequal(removeUndefinedProperties(definition), version?.definition))
+      if (
+        name === undefined &&
+        dequal(removeUndefinedProperties(definition), version?.definition)
+      ) {
         return true;
+      }
       await changeProject('saveDraft', { projectId, baseVersionId, definition, name, source });
       return true;
     },

@@ -1,10 +1,8 @@
 import type { Project } from '@/domain/projects/project';
-import { isRestorable } from '@/domain/projects/retention';
 import type { ProjectOverview } from '@/stores/overviewStore';
 import { getAvailableProject } from '@/sync/projectMetadata';
 
 import { useAccount, useProjectOverviews } from './useAccount';
-import { useNow } from './useNow';
 
 /** Returns the projects that the user can open: published ones first, each group oldest first. */
 export function useAvailableProjects(): { project: Project; overview: ProjectOverview }[] {
@@ -20,13 +18,13 @@ export function useAvailableProjects(): { project: Project; overview: ProjectOve
     );
 }
 
-/** Returns the user's own deleted projects that can still be restored. */
+/** Returns the user's own deleted projects that are not purged yet. The server decides on a restore. */
 export function useDeletedProjects(): { id: string; name: string; deletedAt: string }[] {
   const { userId } = useAccount();
-  const now = useNow();
+
   return useProjectOverviews().flatMap(({ metadata: { project, isRemoved } }) => {
     if (isRemoved || project?.ownerId !== userId) return [];
     const { id, name, deletedAt } = project;
-    return deletedAt !== null && isRestorable(deletedAt, now) ? { id, name, deletedAt } : [];
+    return deletedAt === null ? [] : { id, name, deletedAt };
   });
 }

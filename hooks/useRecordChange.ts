@@ -68,8 +68,9 @@ export function useRestoreValue(
     !entityType ||
     entityType.archived ||
     !canEditRecord(entityType, record.status, role)
-  )
+  ) {
     return undefined;
+  }
   return (field, value) => restoreAction.run(record, field, value);
 }
 

@@ -19,10 +19,11 @@ export function useSyncToasts(
       if (navigation.getCurrentRoute()?.name !== 'RecordForm') navigation.navigate('Sync');
     }
     return account?.overview.subscribe(({ status }, { status: previous }) => {
-      if (status.unsavedCount > previous.unsavedCount)
+      if (status.unsavedCount > previous.unsavedCount) {
         showToast('error', t('sync.unsavedToast'), openSync);
-      else if (status.noticeCount > previous.noticeCount)
+      } else if (status.noticeCount > previous.noticeCount) {
         showToast('warning', t('sync.conflictToast'), openSync);
+      }
     });
   }, [navigation, account, t]);
 }

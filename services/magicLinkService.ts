@@ -35,8 +35,9 @@ export class MagicLinkService {
     await this.callApi('sendMagicLink', { email, locale });
   }
 
-  /** Signs in to Firebase with the code of a link. */
+  /** Signs in to Firebase with the code of a link. It does nothing if that has already succeeded. */
   async redeemLink(email: string, code: string): Promise<{ isPasswordReplaced: boolean }> {
+    if ((await this.readState()).redeemedCode === code) return { isPasswordReplaced: false };
     const { customToken, isPasswordReplaced } = await this.callApi('redeemMagicLink', {
       email,
       code,

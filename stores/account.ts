@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { ApiInput, ApiName, CallApi } from '@/domain/api';
 import { watchForeground, watchOfflineHint } from '@/services/device/connectivity';
-import { deleteSharedFiles, type DeviceServices } from '@/services/device/deviceServices';
+import { deleteTemporaryFiles, type DeviceServices } from '@/services/device/deviceServices';
 import { createApiCaller } from '@/services/firebase/api';
 import type { FirebaseClients } from '@/services/firebase/clients';
 import { createDirectWrites, type DirectWrites } from '@/services/firebase/directWrites';
@@ -81,7 +81,7 @@ export async function openAccount(
     },
     eraseData: async (options) => {
       await eraseAccountData(syncDependencies, options);
-      await deleteSharedFiles(device);
+      await deleteTemporaryFiles(device);
     },
   };
 }

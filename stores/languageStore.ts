@@ -3,7 +3,6 @@ import type { i18n as I18n } from 'i18next';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { type Locale, localeSchema } from '@/domain/identity';
-import type { DecimalSeparator } from '@/domain/records/typedNumber';
 import { Formatter } from '@/services/i18n/formatter';
 import type { KeyValueStorage } from '@/sync/ports';
 import { readJson, writeJson } from '@/sync/storage/json';
@@ -16,8 +15,6 @@ interface LanguageSettings {
   formatter: Formatter;
   /** The currency of the device's region. */
   currencyCode: string;
-  /** The separator of the device's region, which is the one that the user's Excel expects. */
-  regionDecimalSeparator: DecimalSeparator;
 }
 
 export interface LanguageState extends LanguageSettings {
@@ -32,15 +29,18 @@ function resolveSettings(override: Locale | null, i18n: I18n): LanguageSettings 
     ({ languageCode }) => localeSchema.safeParse(languageCode).data ?? []
   );
   const language = override ?? supportedLanguages[0] ?? 'en';
-  const localeTag =
-    deviceLocales.find(({ languageCode }) => languageCode === language)?.languageTag ?? language;
-  const [{ currencyCode, decimalSeparator }] = deviceLocales;
+  const [{ regionCode, currencyCode, decimalSeparator }] = deviceLocales;
+  const localeTag = regionCode ? `${language}-${regionCode}` : language;
   return {
     override,
     language,
-    formatter: new Formatter(language, localeTag, i18n.getFixedT(language)),
+    formatter: new Formatter(
+      language,
+      localeTag,
+      decimalSeparator === ',' ? ',' : '.',
+      i18n.getFixedT(language)
+    ),
     currencyCode: currencyCode ?? 'USD',
-    regionDecimalSeparator: decimalSeparator === ',' ? ',' : '.',
   };
 }
 

@@ -23,6 +23,11 @@ export interface Overview {
 
 export type ConnectivityStore = StoreApi<{ isOffline: boolean }>;
 
+/** Returns the sync status of one project, or of the whole account. */
+export function getSyncStatus({ projects, status }: Overview, projectId?: string): SyncStatus {
+  return projects.find((project) => project.projectId === projectId)?.status ?? status;
+}
+
 function reuseIfEqual<Value>(previous: Value | undefined, current: Value): Value {
   return previous !== undefined && shallow(previous, current) ? previous : current;
 }
@@ -86,8 +91,9 @@ export function createOverviewStore(
   // A store keeps its listeners in a set, so subscribing to a known project again has no effect.
   function subscribeToProjects(): void {
     for (const { replica, scheduler } of engine.registry.getProjects()) {
-      for (const source of [replica.metadata, replica.outbox, scheduler])
+      for (const source of [replica.metadata, replica.outbox, scheduler]) {
         source.store.subscribe(updateOverview);
+      }
     }
   }
   subscribeToProjects();
@@ -99,8 +105,9 @@ export function createOverviewStore(
     notices,
     photoQueue.queuedPhotos,
     photoQueue.scheduler,
-  ])
+  ]) {
     source.store.subscribe(updateOverview);
+  }
   connectivity.subscribe(updateOverview);
   return store;
 }

@@ -1,6 +1,7 @@
 import {
-  createRecordFilter,
+  createRecordFilters,
   createSearchIndex,
+  type RecordFilter,
   type RecordPredicate,
   type SearchIndex,
 } from '@/domain/list/filter';
@@ -24,13 +25,17 @@ interface ListState {
   options: ListOptions;
   sourceRevision: number;
   compare: RecordComparator;
-  isVisible: RecordPredicate;
+  filters: RecordFilter[];
   snapshot: RecordListSnapshot;
 }
 
 /** The sorted and filtered list of one entity type, updated per change instead of rebuilt. */
 export class RecordListModel {
   private state: ListState | null = null;
+  private readonly filterResults = new WeakMap<
+    LocalRecord[],
+    { key: string; rows: LocalRecord[] }
+  >();
   private readonly getSearchText: SearchIndex;
   private readonly isListed: RecordPredicate;
 
@@ -62,10 +67,14 @@ export class RecordListModel {
     const records = hasSameOrder
       ? current.snapshot.records
       : this.source.getRecords().filter(this.isListed).sort(compare);
-    const isVisible = createRecordFilter(options, this.context, this.getSearchText);
+    const filters = createRecordFilters(options, this.context, this.getSearchText);
     const countsByStatus = current?.snapshot.countsByStatus ?? addToCounts(new Map(), records, 1);
-    const snapshot = { records, rows: records.filter(isVisible), countsByStatus };
-    this.state = { options, sourceRevision, compare, isVisible, snapshot };
+    const snapshot = {
+      records,
+      rows: filters.reduce((rows, filter) => this.applyFilter(rows, filter), records),
+      countsByStatus,
+    };
+    this.state = { options, sourceRevision, compare, filters, snapshot };
     return snapshot;
   }
 
@@ -78,12 +87,20 @@ export class RecordListModel {
     }
   }
 
+  /** Remembers the last result for each input, so that a keystroke runs only the changed filter. */
+  private applyFilter(records: LocalRecord[], { key, matches }: RecordFilter): LocalRecord[] {
+    const cached = this.filterResults.get(records);
+    const rows = cached?.key === key ? cached.rows : records.filter(matches);
+    this.filterResults.set(records, { key, rows });
+    return rows;
+  }
+
   private applyChanges(changes: RecordChange[]): void {
     const sourceRevision = this.source.getRevision();
     // After a missed notification, `getSnapshot` rebuilds the list.
     if (this.state?.sourceRevision !== sourceRevision - 1) return;
 
-    const { compare, isVisible, snapshot } = this.state;
+    const { compare, filters, snapshot } = this.state;
     const countsByStatus = new Map(snapshot.countsByStatus);
     addToCounts(
       countsByStatus,
@@ -100,7 +117,7 @@ export class RecordListModel {
       snapshot.rows,
       changes,
       compare,
-      (record) => this.isListed(record) && isVisible(record)
+      (record) => this.isListed(record) && filters.every(({ matches }) => matches(record))
     );
     this.state = {
       ...this.state,

@@ -44,8 +44,9 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
 
       async restoreSession() {
         const user = await readJson<SessionUser>(storage, storageKey);
-        if (user && !get().account)
+        if (user && !get().account) {
           set({ user, account: await openAccount(user.id, dependencies) });
+        }
       },
 
       async completeSignIn(displayName = '') {
@@ -69,10 +70,13 @@ export function createSessionStore(dependencies: SessionDependencies): StoreApi<
       },
 
       async signOut(options) {
-        await closeAccount(options);
-        await removeKeys(storage, [storageKey]);
-        set({ user: null, account: null });
-        await authService.signOut();
+        try {
+          await closeAccount(options);
+        } finally {
+          // The engine has stopped, so the session ends even if erasing its data failed.
+          set({ user: null, account: null });
+          await Promise.all([removeKeys(storage, [storageKey]), authService.signOut()]);
+        }
       },
     };
   });

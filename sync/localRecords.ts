@@ -96,8 +96,9 @@ export class LocalRecords implements RecordSource {
 
   private rebuildRecord(id: string): LocalRecord | undefined {
     let record: LocalRecord | undefined = this.serverRecords.getDocument(id);
-    for (const queuedItem of this.itemsByRecordId.get(id) ?? [])
+    for (const queuedItem of this.itemsByRecordId.get(id) ?? []) {
       record = overlayItem(record, queuedItem, this.context);
+    }
     if (record?.pending) this.overlays.set(id, record);
     else this.overlays.delete(id);
     return record;

@@ -92,11 +92,13 @@ export class ProjectRegistry {
   }
 
   private handleProjectList(documents: Project[]): void {
-    for (const document of documents)
+    for (const document of documents) {
       this.getProject(document.id).replica.metadata.receiveProject(document);
+    }
     for (const project of this.getProjects()) {
-      if (!documents.some(({ id }) => id === project.replica.projectId))
+      if (!documents.some(({ id }) => id === project.replica.projectId)) {
         project.replica.metadata.markRemoved();
+      }
       void project.requestSync();
     }
     this.store.setState({ listenerErrorReason: null });

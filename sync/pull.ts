@@ -39,8 +39,9 @@ export async function applyPage(
       document.sequenceNumber > initialSequenceNumber
         ? findEntriesToReport(document, context.userId)
         : [];
-    if (entries.length > 0)
+    if (entries.length > 0) {
       await context.notices.addEntry({ ...document, entries, projectId: replica.projectId });
+    }
   }
   await replica.cache.storePage(cursors, page);
 }
@@ -50,8 +51,9 @@ export function getInlinePage(
   { latestChanges, sequenceNumber }: Project,
   { recordCursor, historyCursor }: Cursors
 ): Page | null {
-  if (latestChanges?.baseSequenceNumber !== recordCursor || recordCursor !== historyCursor)
+  if (latestChanges?.baseSequenceNumber !== recordCursor || recordCursor !== historyCursor) {
     return null;
+  }
   const { records, history } = latestChanges;
   return {
     records,

@@ -26,7 +26,8 @@ export class TaskScheduler {
     attempts: 0,
     errorReason: null,
   }));
-  private activeRun: Promise<void> | null = null;
+  /** The resolvers of the `requestRun` calls that are waiting, oldest first. */
+  private readonly resolvers: (() => void)[] = [];
   private isRunRequested = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -35,12 +36,14 @@ export class TaskScheduler {
     private readonly isEnabled: () => boolean
   ) {}
 
-  /** Resolves when a run that started after this call has ended. It never rejects. */
+  /** Resolves when the task is idle, or when a run that started after this call has failed. */
   requestRun(): Promise<void> {
     if (!this.isEnabled()) return Promise.resolve();
     this.isRunRequested = true;
-    this.activeRun ??= this.runWhileRequested();
-    return this.activeRun;
+    return new Promise((resolve) => {
+      this.resolvers.push(resolve);
+      if (!this.store.getState().isRunning) void this.runWhileRequested();
+    });
   }
 
   cancelRetry(): void {
@@ -48,23 +51,27 @@ export class TaskScheduler {
   }
 
   private async runWhileRequested(): Promise<void> {
-    // Yields first, so that `activeRun` is assigned before the task can request another run.
-    await Promise.resolve();
     this.cancelRetry();
     this.store.setState({ isRunning: true });
     while (this.isRunRequested && this.isEnabled()) {
       this.isRunRequested = false;
       await this.runOnce();
     }
-    this.activeRun = null;
+    this.resolveRequests(this.resolvers.length);
     this.store.setState({ isRunning: false });
 
     const { attempts } = this.store.getState();
-    if (attempts > 0 && this.isEnabled())
+    if (attempts > 0 && this.isEnabled()) {
       this.retryTimer = setTimeout(() => void this.requestRun(), getRetryDelay(attempts));
+    }
+  }
+
+  private resolveRequests(requestCount: number): void {
+    for (const resolve of this.resolvers.splice(0, requestCount)) resolve();
   }
 
   private async runOnce(): Promise<void> {
+    const requestCount = this.resolvers.length;
     try {
       await this.runTask();
       this.store.setState({ attempts: 0, errorReason: null });
@@ -73,6 +80,7 @@ export class TaskScheduler {
         attempts: attempts + 1,
         errorReason: getErrorReason(error),
       }));
+      this.resolveRequests(requestCount);
     }
   }
 }

@@ -115,15 +115,17 @@ export class ServerCache {
       if (
         recordCursor === requestCursors.recordCursor &&
         historyCursor === requestCursors.historyCursor
-      )
+      ) {
         return;
+      }
       await this.writeCursors({ ...requestCursors, recordCursor, historyCursor });
 
       const [previousInterval, interval] = [requestCursors.historyCursor, historyCursor].map(
         (cursor) => Math.floor(cursor / HISTORY_PRUNE_INTERVAL)
       );
-      if (interval !== previousInterval)
+      if (interval !== previousInterval) {
         await this.pruneHistory(historyCursor - DEVICE_HISTORY_COUNT);
+      }
     });
   }
 
@@ -141,8 +143,9 @@ export class ServerCache {
 
   private async loadShardsFor({ records, history }: ServerDocuments): Promise<void> {
     if (records.length > 0) await this.loadRecordShards();
-    if (history.length > 0 && !(await this.history.loadShards('newest')))
+    if (history.length > 0 && !(await this.history.loadShards('newest'))) {
       await this.eraseContents();
+    }
   }
 
   private async writeDocuments({ records, history }: ServerDocuments): Promise<void> {

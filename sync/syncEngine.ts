@@ -63,8 +63,9 @@ export class SyncEngine {
 
     // The app can be killed after a form's item is stored and before its draft is cleared.
     const session = this.formDrafts.getDraft()?.session;
-    if (session && this.getReplica(session.projectId).outbox.hasItem(session.itemId))
+    if (session && this.getReplica(session.projectId).outbox.hasItem(session.itemId)) {
       await this.formDrafts.clearDraft();
+    }
     await this.photoFiles.deleteUnreferencedPhotos(this.listPossiblePhotoIds());
   }
 
@@ -83,8 +84,9 @@ export class SyncEngine {
       ...this.registry.getProjects(),
       this.photoQueue,
       this.photoPrefetcher,
-    ])
+    ]) {
       scheduler.cancelRetry();
+    }
   }
 
   /** Syncs every project and the photo queue. Failures are reported in each scheduler's state. */
@@ -105,8 +107,10 @@ export class SyncEngine {
   async saveEdit(projectId: string, edit: RecordEdit): Promise<boolean> {
     const item = buildOutboxItem(edit, this.dependencies.getNow());
     if (item) await this.enqueueItem(projectId, item);
-    if (this.formDrafts.getDraft()?.session.itemId === edit.itemId)
-      await this.formDrafts.clearDraft();
+    if (this.formDrafts.getDraft()?.session.itemId === edit.itemId) {
+      // The save is durable, so it must not be reported as failed and then repeated under its id.
+      await this.formDrafts.clearDraft().catch(() => undefined);
+    }
     void this.registry.getProject(projectId).requestSync();
     return item !== null;
   }

@@ -1,8 +1,10 @@
 import type { PushResult } from '@/domain/api/sync';
-import type { Field } from '@/domain/definition/schema';
+import { findByKey } from '@/domain/collections';
+import type { EntityType, Field } from '@/domain/definition/schema';
 import { getField, getStatus } from '@/domain/definition/selectors';
 import { getNewValues } from '@/domain/records/outboxItem';
 import type { FieldValue, FieldValues, OutboxItem, RejectionCode } from '@/domain/records/schema';
+import { validateValue } from '@/domain/records/validateValue';
 
 import type { ProjectReplica } from './projectReplica';
 
@@ -91,6 +93,22 @@ export function buildUnsavedPhoto(
     rejectionCode,
     photo,
   };
+}
+
+/** Returns the typed values that a form no longer shows, but that a new record can keep in history. */
+export function getArchivedValues(
+  change: UnsavedChange | undefined,
+  entityType: EntityType
+): FieldValues {
+  const values: FieldValues = {};
+  for (const {
+    field: { key },
+    value,
+  } of change?.kind === 'item' ? change.typedValues : []) {
+    const field = findByKey(entityType.fields, key);
+    if (field?.archived && !validateValue(field, value)) values[key] = value;
+  }
+  return values;
 }
 
 function describeRecord(

@@ -60,6 +60,14 @@ export const CalculatorInputField = memo(function CalculatorInputField({
           />
         </FieldFrame>
       );
+    case 'dateTime':
+      return (
+        <TextField
+          {...textProps}
+          keyboardType="numbers-and-punctuation"
+          hint={t('valueErrors.not-a-date')}
+        />
+      );
     case 'time':
       // Android's numeric keypad has no colon, and it uses the default keyboard for this type.
       return (

@@ -60,10 +60,12 @@ export function CalculatorView({
   function describeResult(output: CalculatorOutput): ResultText {
     const { cell, label } = output;
     const result = results?.get(cell) ?? null;
-    if (result instanceof FormulaError)
+    if (result instanceof FormulaError) {
       return { cell, label, value: '', error: t(`formulaErrors.${result.code}`) };
-    if (typeof result === 'boolean')
+    }
+    if (typeof result === 'boolean') {
       return { cell, label, value: t(result ? 'common.yes' : 'common.no') };
+    }
     return { cell, label, value: formatCellValue(result, getOutputFormat(output), localeTag) };
   }
 

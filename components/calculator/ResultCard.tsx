@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RADII, SCREEN_MARGIN } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { AppText } from '../common/AppText';
@@ -32,6 +33,7 @@ export function ResultCard({
   message = mainResult.error,
 }: ResultCardProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message ?? `${mainResult.label} ${mainResult.value}`);
   return (
     <View role="summary" accessible aria-live="polite" style={styles.card}>
       <AppText variant="caption" weight="medium" color="onAccent" numberOfLines={2}>

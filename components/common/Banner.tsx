@@ -5,6 +5,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import type { IconName } from '@/constants/icons';
 import { RADII, SCREEN_MARGIN, TOUCH_TARGET_SIZE, TRANSITION_MS } from '@/constants/theme';
 import type { ColorName } from '@/domain/definition/schema';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 
 import { AppText } from './AppText';
@@ -36,6 +37,7 @@ export function Banner({
   isRounded,
   onPress,
 }: BannerProps): ReactElement {
+  useAnnouncement(title);
   const backgroundColor = useTheme().palette[color].tint;
   return (
     <Animated.View

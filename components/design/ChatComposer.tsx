@@ -39,11 +39,12 @@ export function ChatComposer({
   const { length } = text.trim();
 
   function getLengthHint(): BarHint | undefined {
-    if (length > MAX_MESSAGE_LENGTH)
+    if (length > MAX_MESSAGE_LENGTH) {
       return {
         color: 'red',
         text: t('valueErrors.too-long', { limit: formatter.formatNumber(MAX_MESSAGE_LENGTH) }),
       };
+    }
     return length > 0 && length < minLength
       ? { text: t('newProject.tooShort', { limit: minLength }) }
       : undefined;

@@ -9,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/theme';
-
 import type { DefinitionChange } from '@/domain/definition/diff';
 import type { EntityType } from '@/domain/definition/schema';
 import { getActiveEntityTypes } from '@/domain/definition/selectors';
@@ -18,12 +17,10 @@ import { useProject } from '@/hooks/useProject';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { CalculatorRow } from '../calculator/CalculatorRow';
-
 import { ListCard } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { ListRow } from '../common/ListRow';
 import { SkeletonRows } from '../common/Skeleton';
-
 import { Touchable } from '../common/Touchable';
 import { EntitySummary } from './EntitySummary';
 

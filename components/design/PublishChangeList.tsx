@@ -29,8 +29,9 @@ function describeChange(
   t: TFunction
 ): ChangeDescription {
   const description = { ...CHANGE_STYLES[action], text: t(`changes.${action}`) };
-  if (action === 'renamed' && subject === 'field')
+  if (action === 'renamed' && subject === 'field') {
     return { ...description, text: t('publish.renamedField') };
+  }
   if (action !== 'removed' || entityKey === null) return description;
 
   if (subject === 'status') {

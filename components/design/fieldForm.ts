@@ -100,10 +100,12 @@ export function createFieldResolver(
         describeDefinitionIssue(issue, t)
       );
     }
-    if (!labelSchema.safeParse(field.label).success)
+    if (!labelSchema.safeParse(field.label).success) {
       addError('label', t('common.invalidName', { limit: MAX_LABEL_LENGTH }));
-    if (!currencyCodeSchema.optional().safeParse(field.currencyCode).success)
+    }
+    if (!currencyCodeSchema.optional().safeParse(field.currencyCode).success) {
       addError('currencyCode', t('design.currencyHint'));
+    }
     if (!optionsSchema.optional().safeParse(field.options).success) {
       addError(
         'options',
@@ -111,8 +113,9 @@ export function createFieldResolver(
       );
     }
     for (const name of ['min', 'max'] as const) {
-      if (isNumericField(field) && parseTypedNumber(values[name], separator).error)
+      if (isNumericField(field) && parseTypedNumber(values[name], separator).error) {
         addError(name, t('valueErrors.not-a-number'));
+      }
     }
     return Object.keys(errors).length > 0 ? { values: {}, errors } : { values: field, errors: {} };
   };

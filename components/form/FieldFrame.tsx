@@ -1,6 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { layout } from '../common/layout';
@@ -22,6 +24,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       {label !== undefined && (

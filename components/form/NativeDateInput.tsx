@@ -21,11 +21,12 @@ export function NativeDateInput(props: DateInputProps): ReactElement {
     Keyboard.dismiss();
     const date = value === '' ? new Date() : parseDateValue(value);
     if (Platform.OS === 'ios') setSheetDate(date);
-    else
+    else {
       DateTimePickerAndroid.open({
         value: date,
         onValueChange: (_event, newDate) => onChange(formatDateValue(newDate)),
       });
+    }
   }
 
   function confirmSheetDate(): void {

@@ -37,7 +37,7 @@ export function SwitchField({
           )}
         </View>
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={value}
           onValueChange={onChange}
           disabled={isDisabled}

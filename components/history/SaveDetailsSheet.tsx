@@ -44,8 +44,9 @@ export function SaveDetailsSheet({
 
   function getRestoreHandler(field: Field, value: FieldValue): (() => void) | undefined {
     const isCurrent = (record?.values[field.key] ?? null) === value;
-    if (!restoreValue || isCurrent || field.archived || resultKeys.includes(field.key))
+    if (!restoreValue || isCurrent || field.archived || resultKeys.includes(field.key)) {
       return undefined;
+    }
     return () => {
       restoreValue(field, value);
       onClose();

@@ -39,12 +39,13 @@ export function Timeline({
   const scrollAnchoring = useScrollAnchoring();
   const { events, loadOlder } = useTimeline(projectId, recordId);
 
-  if (!events)
+  if (!events) {
     return (
       <View style={styles.loading}>
         <SkeletonRows />
       </View>
     );
+  }
   if (events.length === 0 && !loadOlder) {
     return (
       <EmptyState

@@ -55,8 +55,9 @@ export function CellEditor({ cell, isMainResult, onSave, onClose }: CellEditorPr
   };
   const limits = { min: parseLimit(values.min), max: parseLimit(values.max) };
   const settings: (CalculatorInput & { cell: 'value' | 'min' | 'max' })[] = [];
-  if (cell.role === 'input')
+  if (cell.role === 'input') {
     settings.push({ ...baseInput, ...limits, cell: 'value', label: t('import.defaultValue') });
+  }
   if (cell.role === 'input' && !cell.options) {
     settings.push(
       { ...baseInput, cell: 'min', label: t('design.min') },

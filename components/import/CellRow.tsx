@@ -51,8 +51,9 @@ export function CellRow({
     formatCellValue(value, cell.numberFormat, localeTag);
 
   function findWarning(): string | undefined {
-    if (review.removedAddresses.has(cell.cell))
+    if (review.removedAddresses.has(cell.cell)) {
       return cell.role === 'removed' ? undefined : t('import.dependsOnRemoved');
+    }
     return isInput && !review.usedAddresses.has(cell.cell) ? t('import.unusedInput') : undefined;
   }
 

@@ -47,8 +47,9 @@ function buildReviewItems(review: Review, initialSheet: Sheet): ReviewItem[] {
   const items: ReviewItem[] = blockingCells
     .slice(0, MAX_PROBLEM_CARD_COUNT)
     .map((cell) => ({ type: 'problem', key: cell.cell, cells: [cell] }));
-  if (blockingCells.length > 2)
+  if (blockingCells.length > 2) {
     items.unshift({ type: 'problem', key: 'all', cells: blockingCells });
+  }
 
   const references = getFixedReferences(review);
   if (references.length > 0) items.push({ type: 'fixedReferences', key: 'references', references });

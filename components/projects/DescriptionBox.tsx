@@ -29,8 +29,9 @@ export function DescriptionBox({
   const description = text.trim();
   const maxLengthText = formatter.formatNumber(MAX_MESSAGE_LENGTH);
   function findError(): string | undefined {
-    if (description.length > MAX_MESSAGE_LENGTH)
+    if (description.length > MAX_MESSAGE_LENGTH) {
       return t('valueErrors.too-long', { limit: maxLengthText });
+    }
     return description.length < MIN_DESCRIPTION_LENGTH
       ? t('newProject.tooShort', { limit: MIN_DESCRIPTION_LENGTH })
       : undefined;

@@ -42,8 +42,9 @@ export function InvitationCard({
       actionLabel: t('invitation.decline'),
       isDestructive: true,
     };
-    if (await confirmAction(request))
+    if (await confirmAction(request)) {
       await callApi('declineInvitation', { projectId }).finally(onAnswered);
+    }
   });
 
   return (

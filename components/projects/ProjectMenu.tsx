@@ -7,6 +7,7 @@ import { useAccount } from '@/hooks/useAccount';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useConfirmation } from '@/hooks/useConfirmation';
 import { useProject } from '@/hooks/useProject';
+import { useSyncPendingChanges } from '@/hooks/useSyncPendingChanges';
 
 import { ActionMenu, type MenuAction } from '../common/ActionMenu';
 
@@ -26,10 +27,10 @@ export function ProjectMenu({
 }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { userId, engine, callApi, changeProject } = useAccount();
+  const { userId, callApi, changeProject } = useAccount();
   const { name, role } = useProject(projectId);
   const confirmAction = useConfirmation();
-  const projectSync = engine.registry.getProject(projectId);
+  const syncPendingChanges = useSyncPendingChanges(projectId);
 
   const deleteProject = useAsyncAction(async () => {
     const message = t('project.deleteMessage', { days: RETENTION_DAYS });
@@ -40,9 +41,10 @@ export function ProjectMenu({
         actionLabel: t('common.delete'),
         isDestructive: true,
       }))
-    )
+    ) {
       return;
-    await projectSync.requestSync();
+    }
+    if (!(await syncPendingChanges(t('sync.undeliveredWarning'), t('common.delete')))) return;
     await changeProject('deleteProject', { projectId });
     navigation.dispatch(StackActions.popToTop());
   });
@@ -56,9 +58,10 @@ export function ProjectMenu({
         actionLabel: t('project.leave'),
         isDestructive: true,
       }))
-    )
+    ) {
       return;
-    await projectSync.requestSync();
+    }
+    if (!(await syncPendingChanges(t('sync.undeliveredWarning'), t('project.leave')))) return;
     await callApi('revokeMembership', { projectId, membershipId: userId });
     navigation.dispatch(StackActions.popToTop());
   });

@@ -36,12 +36,13 @@ export function ProjectsPlaceholder({ createButton }: { createButton: ButtonProp
       />
     );
   }
-  if (!problem)
+  if (!problem) {
     return (
       <ListCard>
         <SkeletonRows rowCount={3} />
       </ListCard>
     );
+  }
   return (
     <EmptyState
       illustration={<IconIllustration icon="cloud-offline" color="amber" />}

@@ -2,11 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { parseInputText } from '@/domain/calculator/inputText';
+import { findLinkedInput } from '@/domain/calculator/linkedRecord';
 import type { Field } from '@/domain/definition/schema';
 import { CHECKED_TEXT, parseFieldText } from '@/domain/records/formText';
 import type { People } from '@/hooks/useProject';
 import { useFormatter, useRuntime } from '@/hooks/useRuntime';
-
 import { describeLimits, describeValueError } from '@/services/i18n/messages';
 import type { FormContent, FormSession } from '@/sync/formDraft';
 
@@ -42,7 +43,11 @@ export const FieldInput = memo(function FieldInput({
 
   function validateText(text: string): string | true {
     if (!session.base.isNew && text === baseText) return true;
-    const { error } = parseFieldText(field, text, session.decimalSeparator);
+    const { version, base, decimalSeparator } = session;
+    const input = findLinkedInput(version.definition, base.entityKey, field);
+    const error =
+      parseFieldText(field, text, decimalSeparator).error ??
+      (input && parseInputText(input, text, decimalSeparator).error);
     return error ? describeValueError(error, formatLimit, t) : true;
   }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { UseFormReturn } from 'react-hook-form';
 import { usePhotoPicking } from '@/hooks/usePhotoPicking';
 import type { FormContent } from '@/sync/formDraft';
 

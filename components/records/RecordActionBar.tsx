@@ -27,10 +27,12 @@ export function RecordActionBar({
   onSaveAsNew,
 }: RecordActionBarProps): ReactElement {
   const { t } = useTranslation();
-  if (entityType.archived)
+  if (entityType.archived) {
     return <BottomBar hint={{ icon: 'archive-outline', text: t('records.archivedHint') }} />;
-  if (!canWriteRecords(role))
+  }
+  if (!canWriteRecords(role)) {
     return <BottomBar hint={{ icon: 'eye-outline', text: t('records.viewerHint') }} />;
+  }
   if (record.deleted) {
     return (
       <BottomBar hint={{ icon: 'trash-outline', text: t('records.deletedHint') }}>
@@ -41,8 +43,9 @@ export function RecordActionBar({
 
   const nextStatuses = getNextStatuses(entityType, record.status, role);
   function getHint(): BarHint | undefined {
-    if (!canEditRecord(entityType, record.status, role))
+    if (!canEditRecord(entityType, record.status, role)) {
       return { icon: 'lock-closed-outline', text: t('records.lockedHint') };
+    }
     if (nextStatuses.length > 0) return undefined;
     return role === 'owner'
       ? { icon: 'flag-outline', text: t('records.finalHint') }

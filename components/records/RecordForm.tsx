@@ -9,7 +9,6 @@ import type { Role } from '@/domain/identity';
 import { buildFormTexts, type FormTexts, parseTouchedValues } from '@/domain/records/formText';
 import { getNextStatuses } from '@/domain/records/permissions';
 import type { FieldValues } from '@/domain/records/schema';
-
 import type { People } from '@/hooks/useProject';
 import type { FormContent, FormDraft, FormSession } from '@/sync/formDraft';
 

@@ -49,8 +49,9 @@ export const RecordRow = memo(function RecordRow({
 
   function formatSummaryValue(field: Field): string {
     const value = values[field.key];
-    if (field.type === 'date')
+    if (field.type === 'date') {
       return `${field.label} ${formatter.formatShortDate(parseDateValue(String(value)), now)}`;
+    }
     const text = formatter.formatValue(field, value);
     return field.type === 'number' ? `${field.label} ${text}` : text;
   }

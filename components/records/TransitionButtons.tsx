@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Status } from '@/domain/definition/schema';
 import { getStatusColor } from '@/domain/definition/selectors';
+import { useAsyncAction } from '@/hooks/useAsyncAction';
 
 import { ActionMenu } from '../common/ActionMenu';
 import type { ButtonProps } from '../common/Button';

@@ -55,14 +55,16 @@ export function PendingItemRow({
   const time = useFormatter().formatDateTime(savedAt, new Date());
   const rowProps = { projectId, entityKey, recordId: item.recordId };
 
-  if (item.op === 'delete')
+  if (item.op === 'delete') {
     return (
       <PendingRow {...rowProps} icon="trash" color="red" details={[t('records.deleted'), time]} />
     );
-  if (isNew)
+  }
+  if (isNew) {
     return (
       <PendingRow {...rowProps} icon="add" color="green" details={[t('sync.newRecord'), time]} />
     );
+  }
   const labels = Object.keys(fieldChanges).map((key) => getField(entityType, key).label);
   if (statusChange) labels.push(t('records.status'));
   return (

@@ -52,8 +52,9 @@ export function UnsavedChangeCard({ change, onSaveAsNew }: UnsavedChangeCardProp
   const retry = useAsyncAction(() => engine.retryUnsavedChange(change));
   const share = useAsyncAction(async () => {
     const base64 = item ? null : await engine.photoFiles.readUnsentPhoto(change.id);
-    if (base64 !== null)
+    if (base64 !== null) {
       return device.shareFile({ fileName: `${change.id}.jpg`, mimeType: 'image/jpeg', base64 });
+    }
     return device.shareText(
       [
         `${change.projectName} · ${title}`,

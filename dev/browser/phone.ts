@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, extname, join, resolve } from 'node:path';
 
+import { Mutex } from 'async-mutex';
 import {
   type Browser,
   type BrowserContextOptions,
@@ -10,7 +11,6 @@ import {
   type Route,
 } from 'playwright-core';
 
-import { Mutex } from 'async-mutex';
 import { LOOPBACK_HOST, PREVIEW_URL } from '../addresses';
 import { DEV_PASSWORD } from '../seed/accounts';
 
@@ -24,10 +24,11 @@ function findChromium(): string {
     directories.map((directory) => join(directory, name))
   );
   const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!path)
+  if (!path) {
     throw new Error(
       'chromium is not on PATH; set CHROMIUM_PATH to a Chromium or Chrome executable'
     );
+  }
   return path;
 }
 

@@ -90,12 +90,14 @@ export function applyCommand(entityType: EntityType, message: string): CommandRe
 
 function addItem(entityType: EntityType, phrase: string): CommandResult {
   const label = formatLabel(phrase);
-  if (findByLabel([...entityType.fields, ...entityType.statuses], phrase))
+  if (findByLabel([...entityType.fields, ...entityType.statuses], phrase)) {
     return { entityType, reply: `${label} is already there.` };
+  }
 
   const reply = `I added ${label}.`;
-  if (!/\bstatus\b/i.test(phrase))
+  if (!/\bstatus\b/i.test(phrase)) {
     return { entityType: upsertField(entityType, buildField(entityType, phrase)), reply };
+  }
   const status = {
     key: createKey(label, entityType.statuses),
     label,
@@ -111,8 +113,9 @@ function addItem(entityType: EntityType, phrase: string): CommandResult {
 
 function removeItem(entityType: EntityType, phrase: string): CommandResult | null {
   const field = findByLabel(entityType.fields, phrase);
-  if (field)
+  if (field) {
     return { entityType: removeField(entityType, field.key), reply: `I removed ${field.label}.` };
+  }
   const status = findByLabel(entityType.statuses, phrase);
   return status
     ? { entityType: removeStatus(entityType, status.key), reply: `I removed ${status.label}.` }

@@ -192,7 +192,8 @@ async function createApprovals(
       ...values,
       requested_by: editor.id,
     });
-    for (const status of statuses)
+    for (const status of statuses) {
       await project.changeRecord(status === 'submitted' ? editor : owner, recordId, { status });
+    }
   }
 }

@@ -152,8 +152,9 @@ export class SeedProject {
     const refusal = (await this.pushItems(user, items)).find(
       ({ outcome }) => outcome !== 'applied'
     );
-    if (refusal)
+    if (refusal) {
       throw new Error(`item ${refusal.itemId} was refused with ${refusal.rejectionCode}`);
+    }
   }
 
   /** Resolves to the id of the new record. */

@@ -28,14 +28,16 @@ export function getDefaultInputTexts(
   );
 }
 
+/** Parses `texts` by the rules of `inputs`, and evaluates the calculator if all are valid. */
 export function runCalculator(
   calculator: Calculator,
   texts: InputTexts,
-  separator: DecimalSeparator
+  separator: DecimalSeparator,
+  inputs: Calculator['inputs'] = calculator.inputs
 ): Calculation {
   const inputErrors = new Map<string, ValueError>();
   const inputValues = new Map<string, CellValue>();
-  for (const input of calculator.inputs) {
+  for (const input of inputs) {
     const { value, error } = parseInputText(input, texts[input.cell] ?? '', separator);
     if (error) inputErrors.set(input.cell, error);
     else inputValues.set(input.cell, value);

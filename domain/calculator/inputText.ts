@@ -42,6 +42,8 @@ export function formatInputText(
       return formatTypedNumber(value * 100, separator);
     case 'date':
       return format('yyyy-mm-dd', value);
+    case 'dateTime':
+      return format('yyyy-mm-dd hh:mm:ss', value).replace(/:00$/, '');
     case 'time':
       return format('[h]:mm:ss', value).replace(/:00$/, '');
   }
@@ -79,11 +81,14 @@ function parseNumberText(
         ? result
         : { value: roundToSignificantDigits(result.value / 100), error: null };
     }
-    case 'date': {
-      const date = parseDate(text);
+    case 'date':
+    case 'dateTime': {
+      // Only the year-first order is unambiguous.
+      const dateText = text.normalize('NFKC').trim();
+      const date = /^\d{4}\D/.test(dateText) ? parseDate(dateText) : null;
       return date
         ? { value: date.value, error: null }
-        : { value: null, error: { code: 'invalid' } };
+        : { value: null, error: { code: 'not-a-date' } };
     }
     case 'time': {
       const time = parseTime(text.normalize('NFKC').trim());

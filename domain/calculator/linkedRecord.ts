@@ -2,9 +2,9 @@ import { findByKey } from '../collections';
 import type {
   Calculator,
   CalculatorInput,
-  CalculatorOutput,
   Definition,
   Field,
+  VisibleCell,
 } from '../definition/schema';
 import { isNumericField } from '../definition/selectors';
 import { type CellResults, roundNumber } from '../formula/functions';
@@ -16,17 +16,18 @@ import { type InputTexts, runCalculator } from './calculate';
 import { formatInputText } from './inputText';
 import { formatCellValue, getNumberKind, getOutputFormat } from './numberFormat';
 
-type VisibleCell = CalculatorInput | CalculatorOutput;
-
 /** Returns the calculators for which a record of `entityKey` stores every input. */
 export function getRecomputableCalculators(
   definition: Definition,
   entityKey: string
 ): Calculator[] {
   return definition.calculators.filter(
-    ({ linkedEntity, inputs }) =>
-      linkedEntity === entityKey && inputs.length > 0 && inputs.every(({ fieldKey }) => fieldKey)
+    (calculator) => calculator.linkedEntity === entityKey && isRecomputable(calculator)
   );
+}
+
+function isRecomputable({ inputs }: Calculator): boolean {
+  return inputs.length > 0 && inputs.every(({ fieldKey }) => fieldKey);
 }
 
 /** Returns the keys of the fields that a calculator computes from other fields of the record. */
@@ -36,21 +37,65 @@ export function getResultFieldKeys(definition: Definition, entityKey: string): s
     .flatMap(({ fieldKey }) => fieldKey ?? []);
 }
 
-/** Returns the result fields of each calculator of which `newValues` changes an input. */
+/** Returns the calculator input that a field of `entityKey` supplies, if there is one. */
+export function findLinkedInput(
+  definition: Definition,
+  entityKey: string,
+  field: Field
+): CalculatorInput | undefined {
+  const input = getRecomputableCalculators(definition, entityKey)
+    .flatMap(({ inputs }) => inputs)
+    .find(({ fieldKey }) => fieldKey === field.key);
+  return input && applyFieldRules(input, field);
+}
+
+/** In a record, the field decides which values are valid, even if it has diverged from the input. */
+function applyFieldRules(input: CalculatorInput, field: Field | undefined): CalculatorInput {
+  return {
+    ...input,
+    required: field?.required ?? false,
+    options: field?.options ?? input.options,
+    min: undefined,
+    max: undefined,
+  };
+}
+
+/**
+ * Returns the result fields of each calculator of which `newValues` changes an input. If the record
+ * does not store every input, a result that `newValues` does not set is cleared, not left stale.
+ */
 export function computeResultValues(
   definition: Definition,
   record: { entityKey: string; values: FieldValues },
   newValues: FieldValues
 ): FieldValues {
   const resultValues: FieldValues = {};
-  for (const calculator of getRecomputableCalculators(definition, record.entityKey)) {
+  const fields = findByKey(definition.entityTypes, record.entityKey)?.fields ?? [];
+  for (const calculator of definition.calculators) {
+    if (calculator.linkedEntity !== record.entityKey) continue;
     const oldTexts = getInputTexts(calculator, record.values);
     const newTexts = getInputTexts(calculator, { ...record.values, ...newValues });
     if (calculator.inputs.every(({ cell }) => oldTexts[cell] === newTexts[cell])) continue;
 
-    const { results } = runCalculator(calculator, newTexts, '.');
-    const fields = findByKey(definition.entityTypes, record.entityKey)?.fields ?? [];
-    Object.assign(resultValues, convertToFieldValues(calculator.outputs, results, fields));
+    if (isRecomputable(calculator)) {
+      const inputs = calculator.inputs.map((input) =>
+        applyFieldRules(input, findByKey(fields, input.fieldKey))
+      );
+      const { results } = runCalculator(calculator, newTexts, '.', inputs);
+      Object.assign(resultValues, convertToFieldValues(calculator.outputs, results, fields));
+    } else {
+      const staleOutputs = calculator.outputs.filter(
+        ({ fieldKey = '' }) => !(fieldKey in newValues)
+      );
+      Object.assign(
+        resultValues,
+        convertToFieldValues(
+          staleOutputs,
+          null,
+          fields.filter(({ required }) => !required)
+        )
+      );
+    }
   }
   return resultValues;
 }

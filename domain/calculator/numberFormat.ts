@@ -4,7 +4,7 @@ import type { CalculatorOutput } from '../definition/schema';
 import type { CellValue } from '../formula/values';
 
 /** How users read and type the number of a cell. Excel stores 10% as 0.1, and 12:00 as 0.5. */
-export type NumberKind = 'plain' | 'percent' | 'date' | 'time';
+export type NumberKind = 'plain' | 'percent' | 'date' | 'time' | 'dateTime';
 
 const CURRENCY_CODES: Record<string, string> = {
   R$: 'BRL',
@@ -31,14 +31,16 @@ export function getNumberKind(numberFormat: string | undefined): NumberKind {
   const { isPercent, isDate } = getFormatInfo(numberFormat);
   if (isPercent) return 'percent';
   if (!isDate) return 'plain';
-  const { year, month, day } = getFormatDateInfo(numberFormat);
-  return year || month || day ? 'date' : 'time';
+  const { year, month, day, hours } = getFormatDateInfo(numberFormat);
+  if (!year && !month && !day) return 'time';
+  return hours ? 'dateTime' : 'date';
 }
 
 /** Returns the literal text that a format shows beside a positive number, such as "€" or "kg". */
 export function getUnitText(numberFormat: string | undefined): string {
-  if (!numberFormat || !isValidFormat(numberFormat) || getNumberKind(numberFormat) !== 'plain')
+  if (!numberFormat || !isValidFormat(numberFormat) || getNumberKind(numberFormat) !== 'plain') {
     return '';
+  }
   let text = '';
   for (const { type, value } of tokenize(numberFormat)) {
     if (type === 'BREAK') break;

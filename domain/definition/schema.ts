@@ -130,6 +130,7 @@ const calculatorOutputSchema = visibleCellSchema.extend({
   decimals: z.int().min(0).max(15),
 });
 export type CalculatorOutput = z.infer<typeof calculatorOutputSchema>;
+export type VisibleCell = CalculatorInput | CalculatorOutput;
 
 /** A constant (`value`) or an intermediate formula (`expression`) that is not shown. */
 const hiddenCellSchema = z.object({

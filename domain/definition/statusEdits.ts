@@ -57,8 +57,9 @@ export function removeStatus(entityType: EntityType, statusKey: string): EntityT
   );
   for (const first of incoming) {
     for (const second of outgoing) {
-      if (first.from === second.to || findTransition({ transitions }, first.from, second.to))
+      if (first.from === second.to || findTransition({ transitions }, first.from, second.to)) {
         continue;
+      }
       const ownerOnly = isOwnerOnly(first) || isOwnerOnly(second);
       transitions.push(buildTransition(first.from, second.to, { ownerOnly }));
     }

@@ -31,8 +31,11 @@ export function parseAddress(address: string): { sheet: string; row: number; col
 
 /** Parses an A1 reference. Returns `null` for a name, a table, another workbook or a sheet span. */
 export function parseReference(reference: string, defaultSheet = ''): CellRange | null {
-  const parsed = parseA1Ref(reference);
-  if (!parsed || !('range' in parsed)) return null;
+  // The range parser is much faster, and most references name no sheet.
+  const parsed = isExternalReference(reference)
+    ? parseA1Ref(reference)
+    : { context: [], range: parseA1Range(reference, false) };
+  if (!parsed || !('range' in parsed) || !parsed.range) return null;
 
   const { context = [], range } = parsed;
   const [sheet = defaultSheet] = context;
@@ -59,8 +62,9 @@ export function getCellCount({ top, left, bottom, right }: CellRange): number {
 export function listAddresses({ sheet, top, left, bottom, right }: CellRange): string[] {
   const addresses: string[] = [];
   for (let row = top; row <= bottom; row += 1) {
-    for (let column = left; column <= right; column += 1)
+    for (let column = left; column <= right; column += 1) {
       addresses.push(formatAddress(sheet, row, column));
+    }
   }
   return addresses;
 }

@@ -81,8 +81,9 @@ function compileCall(node: CallExpression, scope: Scope): Operand {
   // A file stores the functions added after Excel 2007 with prefixes such as "_xlfn.".
   const name = node.callee.name.replace(/^(_xl\w+\.)+/i, '').toUpperCase();
   const formulaFunction = FORMULA_FUNCTIONS[name];
-  if (!formulaFunction)
+  if (!formulaFunction) {
     throw new UnsupportedFormulaError({ kind: 'unsupported-function', detail: name });
+  }
 
   const { minArgumentCount, maxArgumentCount, evaluate } = formulaFunction;
   if (node.arguments.length < minArgumentCount || node.arguments.length > maxArgumentCount) {
@@ -102,8 +103,9 @@ function compileReference(
   { acceptsRanges }: { acceptsRanges: boolean }
 ): Operand {
   const range = parseReference(node.value, scope.sheet);
-  if (!range)
+  if (!range) {
     throw new UnsupportedFormulaError({ kind: 'unsupported-reference', detail: node.value });
+  }
   if (getCellCount(range) > 1 && !acceptsRanges) {
     throw new UnsupportedFormulaError({ kind: 'array-formula', detail: node.value });
   }

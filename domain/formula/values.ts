@@ -59,8 +59,9 @@ export function compareValues(leftValue: CellValue, rightValue: CellValue): numb
   const left = leftValue ?? getEmptyEquivalent(rightValue);
   const right = rightValue ?? getEmptyEquivalent(leftValue);
   if (left === right) return 0;
-  if (typeof left !== typeof right)
+  if (typeof left !== typeof right) {
     return TYPE_ORDER.indexOf(typeof left) - TYPE_ORDER.indexOf(typeof right);
+  }
   if (typeof left === 'string') return textCollator.compare(left, String(right));
   return roundToSignificantDigits(Number(left)) - roundToSignificantDigits(Number(right));
 }

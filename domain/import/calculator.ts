@@ -63,7 +63,9 @@ function buildOutput({
   expression,
   value,
 }: SheetCell): CalculatorOutput {
-  const decimals = Math.min(getFormatInfo(numberFormat).maxDecimals, MAX_SIGNIFICANT_DIGITS);
+  const { type, maxDecimals } = getFormatInfo(numberFormat);
+  const hasFixedDecimals = type !== 'fraction' && type !== 'scientific';
+  const decimals = Math.min(hasFixedDecimals ? maxDecimals : Infinity, MAX_SIGNIFICANT_DIGITS);
   return { cell, label, numberFormat, decimals, expression: expression ?? formatLiteral(value) };
 }
 

@@ -1,26 +1,13 @@
 import { getDefaultInputTexts, runCalculator } from '../calculator/calculate';
-import { findCurrencyCode, getNumberKind } from '../calculator/numberFormat';
 import { findByKey, upsertByKey } from '../collections';
 import { removeField } from '../definition/edits';
 import { createUniqueKey } from '../definition/keys';
-import { hasCompatibleType } from '../definition/publish';
-import type {
-  Calculator,
-  CalculatorInput,
-  CalculatorOutput,
-  Definition,
-  EntityType,
-  Field,
-} from '../definition/schema';
+import type { Calculator, Definition, EntityType, Field, VisibleCell } from '../definition/schema';
 import { getActiveEntityTypes, getActiveFields } from '../definition/selectors';
 import { buildTransition } from '../definition/statusEdits';
-import { canYieldText } from '../formula/inspect';
-import type { CellResult } from '../formula/values';
 import type { Locale } from '../identity';
-import { MAX_ENTITY_TYPE_COUNT, MAX_FIELD_COUNT, MAX_LABEL_LENGTH } from '../limits';
-import { roundToSignificantDigits } from '../records/typedNumber';
-
-type VisibleCell = CalculatorInput | CalculatorOutput;
+import { MAX_ENTITY_TYPE_COUNT, MAX_FIELD_COUNT } from '../limits';
+import { applyCellEdits, buildLinkedField } from './linkedField';
 
 export interface ResultTypeText {
   language: Locale;
@@ -38,8 +25,9 @@ export function addImportedCalculator(
   text: ResultTypeText,
   currencyCode: string
 ): Definition {
-  if (getActiveEntityTypes(definition).length >= MAX_ENTITY_TYPE_COUNT)
+  if (getActiveEntityTypes(definition).length >= MAX_ENTITY_TYPE_COUNT) {
     return upsertCalculator(definition, calculator);
+  }
   return linkCalculator(
     definition,
     calculator,
@@ -100,36 +88,34 @@ function linkCalculator(
   currencyCode: string
 ): Definition {
   const previousCalculator = findByKey(definition.calculators, calculator.key);
-  const previousKeys = new Map<string, string>();
-  const unlinkedAddresses = new Set<string>();
-  for (const { cell, fieldKey } of [
-    ...(previousCalculator?.inputs ?? []),
-    ...(previousCalculator?.outputs ?? []),
-  ]) {
-    if (fieldKey) previousKeys.set(cell, fieldKey);
-    else unlinkedAddresses.add(cell);
-  }
+  const previousCells = previousCalculator
+    ? [...previousCalculator.inputs, ...previousCalculator.outputs]
+    : [];
+  const previousKeys = previousCells.flatMap(({ fieldKey }) => fieldKey ?? []);
 
   const { results } = runCalculator(calculator, getDefaultInputTexts(calculator, '.'), '.');
-  const availableCount = MAX_FIELD_COUNT - getActiveFields(entityType).length + previousKeys.size;
+  const availableCount = MAX_FIELD_COUNT - getActiveFields(entityType).length + previousKeys.length;
   const fieldKeys = new Map<string, string>();
   let { fields } = entityType;
   for (const cell of selectLinkedCells(calculator, availableCount)) {
-    if (unlinkedAddresses.has(cell.cell)) continue;
+    const previousCell = previousCells.find((other) => other.cell === cell.cell);
+    if (previousCell && !previousCell.fieldKey) continue;
+
     const key =
-      previousKeys.get(cell.cell) ?? createUniqueKey(`cell_${cell.cell.toLowerCase()}`, fields);
-    const field = buildField(key, cell, results?.get(cell.cell), currencyCode);
-    // A cell format does not always show that a number is money, so an existing field decides.
+      previousCell?.fieldKey ?? createUniqueKey(`cell_${cell.cell.toLowerCase()}`, fields);
+    const deriveField = (source: VisibleCell): Field =>
+      buildLinkedField(key, source, results?.get(cell.cell), currencyCode);
     const existingField = findByKey(fields, key);
-    const { type, currencyCode: fieldCurrencyCode } =
-      existingField && hasCompatibleType(existingField, field) ? existingField : field;
-    fields = upsertByKey(fields, { ...field, type, currencyCode: fieldCurrencyCode });
+    fields = upsertByKey(
+      fields,
+      existingField && previousCell
+        ? applyCellEdits(existingField, deriveField(previousCell), deriveField(cell))
+        : deriveField(cell)
+    );
     fieldKeys.set(cell.cell, key);
   }
 
-  const unlinkedKeys = [...previousKeys]
-    .filter(([cell]) => !fieldKeys.has(cell))
-    .map(([, key]) => key);
+  const unlinkedKeys = previousKeys.filter((key) => ![...fieldKeys.values()].includes(key));
   const linkCell = <Cell extends VisibleCell>(cell: Cell): Cell => ({
     ...cell,
     fieldKey: fieldKeys.get(cell.cell),
@@ -152,52 +138,4 @@ function linkCalculator(
 function selectLinkedCells({ inputs, outputs }: Calculator, availableCount: number): VisibleCell[] {
   const cells = inputs.length < availableCount ? [...inputs, ...outputs] : outputs;
   return cells.slice(0, availableCount);
-}
-
-function buildField(
-  key: string,
-  cell: VisibleCell,
-  defaultResult: CellResult | undefined,
-  localCurrencyCode: string
-): Field {
-  const input = 'expression' in cell ? undefined : cell;
-  const field = { key, label: cell.label, required: input?.required ?? false, archived: false };
-  if (input?.options) return { ...field, type: 'choice', options: input.options };
-
-  const numberKind = getNumberKind(cell.numberFormat);
-  const hasTextResult =
-    typeof defaultResult === 'boolean' ||
-    (typeof defaultResult === 'string' && defaultResult !== '');
-  if (
-    numberKind === 'time' ||
-    hasTextResult ||
-    ('expression' in cell && canYieldText(cell.expression))
-  ) {
-    return { ...field, type: 'text' };
-  }
-  if (numberKind === 'date') return { ...field, type: 'date' };
-  if (numberKind === 'percent') {
-    const label = cell.label.includes('%')
-      ? cell.label
-      : `${cell.label.slice(0, MAX_LABEL_LENGTH - 4)} (%)`;
-    return {
-      ...field,
-      label,
-      type: 'number',
-      min: convertToPercent(input?.min),
-      max: convertToPercent(input?.max),
-    };
-  }
-  const currencyCode = findCurrencyCode(cell.numberFormat, localCurrencyCode);
-  return {
-    ...field,
-    type: currencyCode ? 'currency' : 'number',
-    currencyCode,
-    min: input?.min,
-    max: input?.max,
-  };
-}
-
-function convertToPercent(fraction: number | undefined): number | undefined {
-  return fraction === undefined ? undefined : roundToSignificantDigits(fraction * 100);
 }

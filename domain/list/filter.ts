@@ -6,6 +6,12 @@ import { getFieldsOfType, type ListContext, type ListOptions } from './options';
 export type RecordPredicate = (record: LocalRecord) => boolean;
 export type SearchIndex = (record: LocalRecord) => string;
 
+export interface RecordFilter {
+  /** Equal for two filters that select the same records. */
+  key: string;
+  matches: RecordPredicate;
+}
+
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const DECIMAL_COMMA = /(\d),(?=\d)/g;
 
@@ -25,10 +31,7 @@ export function createSearchIndex({ entityType, getUserName }: ListContext): Sea
   );
   const cache = new WeakMap<LocalRecord, string>();
 
-  return (record) => {
-    const cachedText = cache.get(record);
-    if (cachedText !== undefined) return cachedText;
-
+  function indexRecord(record: LocalRecord): string {
     const parts = fields.map(({ key, type }) => {
       const value = record.values[key] ?? '';
       return type === 'person' && value !== '' ? getUserName(String(value)) : value;
@@ -38,25 +41,33 @@ export function createSearchIndex({ entityType, getUserName }: ListContext): Sea
     );
     cache.set(record, text);
     return text;
-  };
+  }
+  return (record) => cache.get(record) ?? indexRecord(record);
 }
 
-/** Creates a predicate for the records that pass the filters and contain every search term. */
-export function createRecordFilter(
+/** Creates a predicate for each active filter and search term. A visible record passes them all. */
+export function createRecordFilters(
   options: ListOptions,
   { entityType, userId }: ListContext,
   getSearchText: SearchIndex
-): RecordPredicate {
+): RecordFilter[] {
   const statusKey = findByKey(entityType.statuses, options.statusKey)?.key;
   const personFields = options.isAssignedToMe ? getFieldsOfType(entityType, 'person') : [];
   const searchTerms = normalizeSearchText(options.searchText).split(/\s+/).filter(Boolean);
 
-  return (record) => {
-    if (statusKey !== undefined && record.status !== statusKey) return false;
-    if (personFields.length > 0 && !personFields.some(({ key }) => record.values[key] === userId))
-      return false;
-    return (
-      searchTerms.length === 0 || searchTerms.every((term) => getSearchText(record).includes(term))
-    );
-  };
+  const filters: RecordFilter[] = [];
+  if (statusKey !== undefined)
+    filters.push({ key: `status:${statusKey}`, matches: (record) => record.status === statusKey });
+  if (personFields.length > 0) {
+    filters.push({
+      key: 'assigned',
+      matches: ({ values }) => personFields.some(({ key }) => values[key] === userId),
+    });
+  }
+  for (const term of searchTerms)
+    filters.push({
+      key: `term:${term}`,
+      matches: (record) => getSearchText(record).includes(term),
+    });
+  return filters;
 }

@@ -25,8 +25,9 @@ export function createRecordComparator(
 ): RecordComparator {
   const direction = isDescending ? -1 : 1;
   const getSortValue = createSortValueGetter(sortKey, context);
-  if (!getSortValue)
+  if (!getSortValue) {
     return (first, second) => direction * (getChangeRank(first) - getChangeRank(second));
+  }
 
   const collator = new Intl.Collator(context.locale, { numeric: true });
   const compareSortValues = (first: SortValue, second: SortValue): number => {

@@ -61,8 +61,9 @@ export function parseTouchedValues(
   const values: FieldValues = {};
   for (const field of fields) {
     const text = texts[field.key] ?? '';
-    if (text !== (baseTexts[field.key] ?? ''))
+    if (text !== (baseTexts[field.key] ?? '')) {
       values[field.key] = parseFieldText(field, text, separator).value;
+    }
   }
   return values;
 }

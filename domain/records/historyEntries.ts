@@ -32,8 +32,9 @@ export function buildFieldEntries(
     const entry: HistoryEntry = { kind: 'update', field, oldValue, newValue };
     const unseenAuthor = findUnseenAuthor(record, item, field);
     const isBaseStale = oldValue !== item.payload.fieldChanges[field]?.baseValue;
-    if (unseenAuthor && isBaseStale && !(field in resultValues))
+    if (unseenAuthor && isBaseStale && !(field in resultValues)) {
       entry.overwrittenUserId = unseenAuthor;
+    }
     entries.push(entry);
   }
   return entries;
@@ -62,8 +63,9 @@ export function buildStatusEntry(
     const author = findUnseenAuthor(record, item, key);
     return author !== undefined && author !== userId && !(key in item.payload.fieldChanges);
   });
-  if (transition && isOwnerOnly(transition) && unseenFieldKeys.length > 0)
+  if (transition && isOwnerOnly(transition) && unseenFieldKeys.length > 0) {
     entry.unseenFieldKeys = unseenFieldKeys;
+  }
   return entry;
 }
 

@@ -50,15 +50,17 @@ export function mergeOutboxItem(
 ): MergeResult {
   const { entityKey, isNew } = item.payload;
   const entityType = findByKey(context.liveDefinition.entityTypes, entityKey);
-  if (!entityType || (record && record.entityKey !== entityKey))
+  if (!entityType || (record && record.entityKey !== entityKey)) {
     return buildRejection('invalid-value');
+  }
 
   if (item.op === 'delete') {
     return record ? mergeDelete(record, entityType, context) : buildRejection('record-not-found');
   }
   if (!record && !isNew) return buildRejection('record-not-found');
-  if (!hasValidValues(item, context.formDefinition, { isCreate: !record }))
+  if (!hasValidValues(item, context.formDefinition, { isCreate: !record })) {
     return buildRejection('invalid-value');
+  }
   return mergeUpsert(
     record ?? buildEmptyRecord(item, entityType, context),
     item,
@@ -73,8 +75,9 @@ function mergeDelete(
   context: MergeContext
 ): MergeResult {
   if (record.deleted) return UNCHANGED;
-  if (!canEditRecord(entityType, record.status, context.role))
+  if (!canEditRecord(entityType, record.status, context.role)) {
     return buildRejection('record-locked');
+  }
   const entries: HistoryEntry[] = [{ kind: 'delete', field: null, oldValue: null, newValue: null }];
   return { ...UNCHANGED, record: applyEntries(record, entries, context), entries };
 }
@@ -87,8 +90,9 @@ function mergeUpsert(
 ): MergeResult {
   const isCreate = record.revision === 0;
   const entries = buildFieldEntries(record, item, context.liveDefinition);
-  if (isCreate)
+  if (isCreate) {
     entries.unshift({ kind: 'create', field: null, oldValue: null, newValue: record.status });
+  }
 
   const targetStatus = item.payload.statusChange?.to ?? record.status;
   const isStatusChange = targetStatus !== record.status;

@@ -65,7 +65,8 @@ export function buildOutboxItem(edit: RecordEdit, savedAt: Date): OutboxItem | n
 
 export function getNewValues(item: OutboxItem): FieldValues {
   const values: FieldValues = {};
-  for (const [key, { newValue }] of Object.entries(item.payload.fieldChanges))
+  for (const [key, { newValue }] of Object.entries(item.payload.fieldChanges)) {
     values[key] = newValue;
+  }
   return values;
 }

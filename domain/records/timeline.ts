@@ -44,15 +44,17 @@ function buildPendingEvent(
     })
   );
   if (isNew) entries.unshift({ kind: 'create', field: null, oldValue: null, newValue: null });
-  if (statusChange)
+  if (statusChange) {
     entries.push({
       kind: 'status',
       field: null,
       oldValue: statusChange.from,
       newValue: statusChange.to,
     });
-  if (op === 'delete')
+  }
+  if (op === 'delete') {
     entries.push({ kind: 'delete', field: null, oldValue: null, newValue: null });
+  }
   return { id, recordId, entityKey, userId, at: savedAt, savedAt, entries, isPending: true };
 }
 

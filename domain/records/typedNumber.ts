@@ -64,10 +64,16 @@ export function roundToSignificantDigits(value: number): number {
 
 const plainNumberFormat = new Intl.NumberFormat('en-US', {
   useGrouping: false,
-  maximumSignificantDigits: MAX_SIGNIFICANT_DIGITS,
+  maximumFractionDigits: 20,
 });
 
 /** Returns editable text that `parseTypedNumber` reads back as `value`. */
 export function formatTypedNumber(value: number | undefined, separator: DecimalSeparator): string {
-  return value === undefined ? '' : plainNumberFormat.format(value).replace('.', separator);
+  if (value === undefined) return '';
+  const roundedValue = roundToSignificantDigits(value);
+  const text = String(roundedValue);
+  return (text.includes('e') ? plainNumberFormat.format(roundedValue) : text).replace(
+    '.',
+    separator
+  );
 }

@@ -12,6 +12,7 @@ export type ValueError =
         | 'required'
         | 'invalid'
         | 'not-a-number'
+        | 'not-a-date'
         | 'not-a-time'
         | 'not-an-option'
         | 'too-many-digits';

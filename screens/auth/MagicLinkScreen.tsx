@@ -33,15 +33,16 @@ export function MagicLinkScreen({ navigation, route }: ScreenProps<'MagicLink'>)
   const redeem = useAsyncAction(
     handleSubmit(async ({ email }) => {
       const { isPasswordReplaced } = await magicLinks.redeemLink(email, code);
+      if (isPasswordReplaced) {
+        void device.showConfirmation({
+          title: t('magicLink.passwordReplacedTitle'),
+          message: t('magicLink.passwordReplacedMessage'),
+          cancelLabel: t('common.ok'),
+          actions: [],
+        });
+      }
       await completeSignIn();
       if (user?.email === email) navigation.popToTop();
-      if (!isPasswordReplaced) return;
-      await device.showConfirmation({
-        title: t('magicLink.passwordReplacedTitle'),
-        message: t('magicLink.passwordReplacedMessage'),
-        cancelLabel: t('common.ok'),
-        actions: [],
-      });
     }),
     { hasInlineError: true }
   );

@@ -56,8 +56,9 @@ export function CalculatorEditorScreen({ route }: ScreenProps<'CalculatorEditor'
     );
   });
   const remove = useAsyncAction(async () => {
-    if (await confirmRemoval(initialSheet.name, t('design.removeCalculatorMessage')))
+    if (await confirmRemoval(initialSheet.name, t('design.removeCalculatorMessage'))) {
       await commitDefinition(removeCalculator(definition, calculatorKey));
+    }
   });
 
   const nameCard = (

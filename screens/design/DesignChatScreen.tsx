@@ -52,8 +52,9 @@ export function DesignChatScreen({ navigation, route }: ScreenProps<'DesignChat'
 
   // New project stays on the stack, with the description, until the project exists.
   useEffect(() => {
-    if (description !== undefined && version)
+    if (description !== undefined && version) {
       navigation.dispatch(buildResetAction({ ...route, params: { projectId } }));
+    }
   }, [navigation, route, projectId, description, version]);
 
   function sendMessage(): void {

@@ -52,8 +52,9 @@ export function EntityEditorScreen({
     setFieldOrder(null);
   });
   const remove = useAsyncAction(async () => {
-    if (await confirmRemoval(label, t('design.removeListMessage')))
+    if (await confirmRemoval(label, t('design.removeListMessage'))) {
       await commitDefinition(removeEntityType(definition, entityKey));
+    }
   });
 
   const openStatus = (statusKey?: string): void =>

@@ -58,8 +58,9 @@ export function FieldEditorScreen({ route }: ScreenProps<'FieldEditor'>): ReactE
     handleSubmit((field) => commitEntityType(upsertField(entityType, field)))
   );
   const remove = useAsyncAction(async () => {
-    if (await confirmRemoval(original.label, t('design.removeFieldMessage')))
+    if (await confirmRemoval(original.label, t('design.removeFieldMessage'))) {
       await commitEntityType(removeField(entityType, original.key));
+    }
   });
 
   const limitProps = {

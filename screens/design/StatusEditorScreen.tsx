@@ -39,13 +39,14 @@ function buildInitialValues(
   statusKey: string | undefined
 ): StatusFormValues {
   const status = findByKey(entityType.statuses, statusKey);
-  if (status)
+  if (status) {
     return {
       ...status,
       transitions: entityType.transitions.filter((transition) =>
         isConnectedTo(transition, status.key)
       ),
     };
+  }
   const key = createKeyFromUuid('status', randomUUID());
   return {
     key,
@@ -75,8 +76,9 @@ export function StatusEditorScreen({ route }: ScreenProps<'StatusEditor'>): Reac
     if (label) await commitEntityType(upsertStatus(entityType, { ...status, label }, transitions));
   });
   const remove = useAsyncAction(async () => {
-    if (await confirmRemoval(initialValues.label, t('design.removeStatusMessage')))
+    if (await confirmRemoval(initialValues.label, t('design.removeStatusMessage'))) {
       await commitEntityType(removeStatus(entityType, status.key));
+    }
   });
 
   return (

@@ -38,8 +38,9 @@ export function RecordDetailScreen(props: ScreenProps<'RecordDetail'>): ReactEle
   const entityType = useReplica(projectId).findEntityType(record?.entityKey ?? '');
 
   if (!isAvailable) return <UnavailableProject />;
-  if (record && entityType)
+  if (record && entityType) {
     return <RecordDetail {...props} record={record} entityType={entityType} />;
+  }
   if (!areRecordsLoaded) return <SkeletonRows />;
   return (
     <EmptyState

@@ -22,6 +22,7 @@ import { playSaveHaptic } from '@/services/device/haptics';
 import { buildFormDraft } from '@/sync/buildFormDraft';
 import type { FormContent, FormDraft } from '@/sync/formDraft';
 import type { SyncEngine } from '@/sync/syncEngine';
+import { getArchivedValues } from '@/sync/unsavedChange';
 
 function openDraft(
   engine: SyncEngine,
@@ -81,10 +82,17 @@ export function RecordFormScreen({
 
   const save = useAsyncAction(
     async ({ values, status }: FormSubmission) => {
-      if (status !== base.status && !(await confirmTransition(getStatus(entityType, status))))
+      if (status !== base.status && !(await confirmTransition(getStatus(entityType, status)))) {
         return;
-      if (await engine.saveEdit(projectId, { itemId, base, version, values, status }))
+      }
+      const archivedValues = getArchivedValues(
+        engine.unsavedChanges.findEntry(unsavedChangeId ?? ''),
+        entityType
+      );
+      const edit = { itemId, base, version, status, values: { ...archivedValues, ...values } };
+      if (await engine.saveEdit(projectId, edit)) {
         playSaveHaptic();
+      }
       if (unsavedChangeId) await engine.unsavedChanges.removeEntry(unsavedChangeId);
       markSaved();
       navigation.goBack();

@@ -18,19 +18,21 @@ import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useProject } from '@/hooks/useProject';
 import { useAvailableProjects } from '@/hooks/useProjectLists';
 import { useSession } from '@/hooks/useRuntime';
+import { useSyncPendingChanges } from '@/hooks/useSyncPendingChanges';
 import { showToast } from '@/services/device/toast';
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();
-  const { callApi, engine } = useAccount();
+  const { callApi } = useAccount();
+  const syncPendingChanges = useSyncPendingChanges();
   const { user, signOut } = useSession();
   const projects = useAvailableProjects();
   const [typedEmail, setTypedEmail] = useState('');
   const isConfirmed = emailSchema.safeParse(typedEmail).data === user?.email;
 
   const deleteAccount = useAsyncAction(async () => {
-    // Unsent changes to other people's projects are delivered before the session ends.
-    await engine.syncNow();
+    if (!(await syncPendingChanges(t('sync.undeliveredWarning'), t('deleteAccount.action'))))
+      return;
     await callApi('requestAccountDeletion', {});
     await signOut({ keepUnsyncedWork: false });
     showToast('success', t('deleteAccount.done', { days: RETENTION_DAYS }));
@@ -89,7 +91,7 @@ export function DeleteAccountScreen(): ReactElement {
 function AffectedProjectRow({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   const { name, role, people } = useProject(projectId);
-  if (role !== 'owner')
+  if (role !== 'owner') {
     return (
       <ListRow
         title={name}
@@ -97,6 +99,7 @@ function AffectedProjectRow({ projectId }: { projectId: string }): ReactElement 
         leading={<IconTile icon="exit-outline" color="gray" />}
       />
     );
+  }
 
   const names = people.members
     .filter(({ id }) => id !== people.currentUserId)

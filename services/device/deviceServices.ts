@@ -28,9 +28,15 @@ export interface DeviceServices {
 /** The cache directory that holds the files handed to the share sheet. */
 export const SHARED_FILES_DIRECTORY = 'shared-files';
 
-export async function deleteSharedFiles({
+/** The cache directories in which Expo's pickers leave their copies. */
+const PICKER_DIRECTORIES = ['ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+
+/** Deletes exported files and the copies of picked photos and workbooks. */
+export async function deleteTemporaryFiles({
   openDirectory,
 }: Pick<DeviceServices, 'openDirectory'>): Promise<void> {
-  const directory = openDirectory('cache', SHARED_FILES_DIRECTORY);
-  for (const { name } of await directory.listFiles()) await directory.deleteFile(name);
+  for (const directoryName of [SHARED_FILES_DIRECTORY, ...PICKER_DIRECTORIES]) {
+    const directory = openDirectory('cache', directoryName);
+    for (const { name } of await directory.listFiles()) await directory.deleteFile(name);
+  }
 }

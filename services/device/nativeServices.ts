@@ -15,8 +15,9 @@ async function shareFile({ fileName, mimeType, base64 }: SharedFile): Promise<vo
   const directory = openDirectory('cache', SHARED_FILES_DIRECTORY);
   await directory.writeFile(fileName, base64);
   const uri = await directory.getFileUri(fileName);
-  if (!uri)
+  if (!uri) {
     throw new AppError('storage-full', `file ${fileName} was removed before it could be shared`);
+  }
   await shareAsync(uri, { mimeType });
 }
 

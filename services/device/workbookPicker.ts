@@ -1,4 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { Platform } from 'react-native';
 
 import { assertWorkbookExtension, assertWorkbookSize } from '@/domain/import/workbookFile';
 
@@ -7,7 +8,9 @@ import { assertWorkbookExtension, assertWorkbookSize } from '@/domain/import/wor
  * a wrong one gets an explanation rather than being greyed out.
  */
 export async function pickWorkbook(): Promise<{ name: string; uri: string } | null> {
-  const asset = (await getDocumentAsync({ copyToCacheDirectory: true })).assets?.[0];
+  // Android's content URI can be read in place, and Expo Go there cannot read the picker's copy.
+  const asset = (await getDocumentAsync({ copyToCacheDirectory: Platform.OS !== 'android' }))
+    .assets?.[0];
   if (!asset) return null;
   assertWorkbookExtension(asset.name);
   if (asset.size !== undefined) assertWorkbookSize(asset.size);

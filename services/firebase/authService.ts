@@ -25,6 +25,8 @@ export class AuthService {
   }
 
   async createAccount(email: string, password: string): Promise<void> {
+    // A retry after a later step of sign-up failed finds the account already created.
+    if (this.auth.currentUser?.email === email) return this.signInWithPassword(email, password);
     await runRequest(() => createUserWithEmailAndPassword(this.auth, email, password));
   }
 

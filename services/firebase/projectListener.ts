@@ -21,10 +21,11 @@ export function createProjectWatcher(
       { includeMetadataChanges: true },
       (snapshot) => {
         // Offline, the SDK reports its empty cache, which must not be read as "no projects".
-        if (!snapshot.metadata.fromCache)
+        if (!snapshot.metadata.fromCache) {
           onProjects(snapshot.docs.map((document) => document.data() as Project));
-        else if (snapshot.empty)
+        } else if (snapshot.empty) {
           onError(new AppError('unreachable', 'the project listener is not connected'));
+        }
       },
       (error) => {
         // The rules allow this query to every valid session.

@@ -33,7 +33,8 @@ export async function runRequest<Result>(
  */
 export async function requireSession(auth: Auth, userId: string): Promise<void> {
   await auth.authStateReady();
-  if (auth.currentUser?.uid !== userId)
+  if (auth.currentUser?.uid !== userId) {
     throw new AppError('session-expired', `user ${userId} is not signed in to Firebase`);
+  }
   await auth.currentUser.getIdToken();
 }

@@ -30,18 +30,17 @@ const DATE_STYLES = {
 
 /** Formats numbers, dates and field values for one language. Intl objects are slow to create in Hermes. */
 export class Formatter {
-  readonly decimalSeparator: DecimalSeparator;
   private readonly numberFormats = new Map<string | undefined, Intl.NumberFormat>();
   private readonly dateFormats = new Map<string, Intl.DateTimeFormat>();
 
   constructor(
     readonly language: Locale,
-    /** A BCP 47 tag: `language`, with the device's region if the device uses that language. */
+    /** A BCP 47 tag of `language` and the device's region. */
     readonly localeTag: string,
+    /** That of the device's region: the one on its number pad, and the one that Excel expects there. */
+    readonly decimalSeparator: DecimalSeparator,
     private readonly t: TFunction
-  ) {
-    this.decimalSeparator = this.formatNumber(0.5).includes(',') ? ',' : '.';
-  }
+  ) {}
 
   formatNumber(value: number, currencyCode?: string): string {
     const numberFormat =
@@ -120,8 +119,9 @@ export class Formatter {
   ): string {
     if (field.type === 'checkbox') return this.t(value ? 'common.yes' : 'common.no');
     if (value === null || value === undefined) return '';
-    if (typeof value === 'number')
+    if (typeof value === 'number') {
       return this.formatNumber(value, field.type === 'currency' ? field.currencyCode : undefined);
+    }
     if (field.type === 'date') return this.formatDate(parseDateValue(String(value)), 'full');
     if (field.type === 'person') return getUserName(String(value));
     return field.type === 'photo' ? this.t('fieldTypes.photo') : String(value);

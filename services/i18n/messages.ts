@@ -95,8 +95,9 @@ export function describeLimits(
   formatLimit: FormatLimit,
   t: TFunction
 ): string | undefined {
-  if (min !== undefined && max !== undefined)
+  if (min !== undefined && max !== undefined) {
     return t('limits.between', { min: formatLimit(min), max: formatLimit(max) });
+  }
   if (min !== undefined) return t('limits.min', { min: formatLimit(min) });
   return max === undefined ? undefined : t('limits.max', { max: formatLimit(max) });
 }

@@ -1,9 +1,10 @@
 import { AppError } from '@/domain/errors';
-import { MEGABYTE } from '@/domain/limits';
+import { MAX_PHOTO_BYTES, MEGABYTE } from '@/domain/limits';
 
 import type { FileDirectory, SyncDependencies } from '../ports';
 
 const MAX_CACHE_BYTES = 200 * MEGABYTE;
+const TRIM_INTERVAL = 25;
 
 function getFileName(photoId: string): string {
   return `${photoId}.jpg`;
@@ -13,6 +14,7 @@ function getFileName(photoId: string): string {
 export class PhotoFiles {
   private readonly unsentDirectory: FileDirectory;
   private readonly cacheDirectory: FileDirectory;
+  private cachedPhotoCount = 0;
 
   constructor(private readonly dependencies: SyncDependencies) {
     const name = `photos-${dependencies.userId}`;
@@ -35,11 +37,7 @@ export class PhotoFiles {
     return this.unsentDirectory.readFile(getFileName(photoId));
   }
 
-  deleteUnsentPhoto(photoId: string): Promise<void> {
-    return this.unsentDirectory.deleteFile(getFileName(photoId));
-  }
-
-  /** Deletes the photos that were picked in a form that was then discarded. */
+  /** Deletes the files of photos that were uploaded, or picked in a form that was discarded. */
   async deleteUnreferencedPhotos(referencedIds: readonly string[]): Promise<void> {
     const referencedNames = new Set(referencedIds.map(getFileName));
     for (const { name } of await this.unsentDirectory.listFiles()) {
@@ -63,7 +61,10 @@ export class PhotoFiles {
   /** Adds a photo to the cache, and evicts the oldest files beyond `MAX_CACHE_BYTES`. */
   async cachePhoto(photoId: string, jpegBase64: string): Promise<void> {
     await this.cacheDirectory.writeFile(getFileName(photoId), jpegBase64);
-    await this.trimCache(MAX_CACHE_BYTES);
+    // Listing a directory blocks the JavaScript thread, so it is not done for every photo.
+    if (this.cachedPhotoCount % TRIM_INTERVAL === 0)
+      await this.trimCache(MAX_CACHE_BYTES - TRIM_INTERVAL * MAX_PHOTO_BYTES);
+    this.cachedPhotoCount += 1;
   }
 
   async trimCache(maxByteCount: number): Promise<void> {

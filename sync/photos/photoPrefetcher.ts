@@ -33,8 +33,9 @@ export class PhotoPrefetcher {
       for (const photoId of listOpenPhotoIds(replica).filter(
         (id) => !this.fetchedPhotoIds.has(id)
       )) {
-        if (await this.files.resolvePhotoUri(replica.projectId, photoId))
+        if (await this.files.resolvePhotoUri(replica.projectId, photoId)) {
           this.fetchedPhotoIds.add(photoId);
+        }
       }
     }
   }

@@ -48,8 +48,9 @@ export class PhotoQueue {
 
   async queuePhoto(photo: QueuedPhoto): Promise<void> {
     await this.queuedPhotos.addEntry(photo);
-    if (this.context.unsavedChanges.findEntry(photo.id))
+    if (this.context.unsavedChanges.findEntry(photo.id)) {
       await this.context.unsavedChanges.removeEntry(photo.id);
+    }
     void this.scheduler.requestRun();
   }
 
@@ -70,13 +71,13 @@ export class PhotoQueue {
         ? { rejectionCode: 'invalid-value' as const }
         : await transport.callApi('uploadPhoto', { userId, projectId, photoId, jpegBase64 });
 
-    if (rejectionCode)
+    if (rejectionCode) {
       await unsavedChanges.addEntry(
         buildUnsavedPhoto(this.getReplica(projectId), photo, rejectionCode)
       );
+    }
     await this.queuedPhotos.removeEntry(photoId);
-    if (jpegBase64 === null || rejectionCode) return;
-    await this.files.cachePhoto(photoId, jpegBase64);
-    await this.files.deleteUnsentPhoto(photoId);
+    // An open screen may still show the unsent file, so that is deleted at the next start.
+    if (jpegBase64 !== null && !rejectionCode) await this.files.cachePhoto(photoId, jpegBase64);
   }
 }

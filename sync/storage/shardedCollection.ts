@@ -6,6 +6,9 @@ const MAX_SHARD_LENGTH = 256 * 1024;
 /** A split leaves room for the documents to grow. */
 const SPLIT_SHARD_LENGTH = MAX_SHARD_LENGTH * 0.75;
 
+const MAX_SHARD_DOCUMENT_COUNT = 500;
+const SAMPLE_SIZE = 50;
+
 interface VersionedDocument {
   id: string;
   revision: number;
@@ -159,10 +162,15 @@ export class ShardedCollection<Document extends VersionedDocument> {
   /** Returns the text of `shard`, after moving documents that do not fit into new shards. */
   private serializeShard(shard: Shard<Document>): { shard: Shard<Document>; text: string }[] {
     const { documents } = shard;
-    const text = JSON.stringify(documents);
-    if (text.length <= MAX_SHARD_LENGTH || documents.length === 1) return [{ shard, text }];
+    // A whole pulled page is too large for one shard, and a sample is enough to size its parts.
+    const sample =
+      documents.length > MAX_SHARD_DOCUMENT_COUNT ? documents.slice(-SAMPLE_SIZE) : documents;
+    const text = JSON.stringify(sample);
+    const isWithinLimit = sample === documents && text.length <= MAX_SHARD_LENGTH;
+    if (isWithinLimit || documents.length === 1) return [{ shard, text }];
 
-    const partSize = Math.max(Math.floor((documents.length * SPLIT_SHARD_LENGTH) / text.length), 1);
+    const fittingCount = Math.floor((sample.length * SPLIT_SHARD_LENGTH) / text.length);
+    const partSize = Math.min(Math.max(fittingCount, 1), MAX_SHARD_DOCUMENT_COUNT);
     const parts = [shard];
     shard.documents = documents.slice(0, partSize);
     for (let start = partSize; start < documents.length; start += partSize) {

@@ -95,8 +95,9 @@ describe('a described workflow', () => {
   });
 
   it('saves a new field order', async () => {
-    for (const name of ['Edit', 'Reorder', 'Move up: Technician', 'Save'])
+    for (const name of ['Edit', 'Reorder', 'Move up: Technician', 'Save']) {
       await phone.tapButton(name);
+    }
 
     expect(await readScreen(phone, 'Add field')).toContain('Technician Person Priority');
   });

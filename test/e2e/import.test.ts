@@ -65,8 +65,9 @@ it('lists an unsupported function in red and keeps Import disabled', async () =>
 
 it('saves a calculation offline as a record whose result follows an edited input', async () => {
   const phone = await previewCalculator('=A1*A2');
-  for (const name of ['Create project', 'Preview', 'Publish…', 'Publish', 'Open the app'])
+  for (const name of ['Create project', 'Preview', 'Publish…', 'Publish', 'Open the app']) {
     await phone.tapButton(name);
+  }
   await phone.setOffline(true);
   await phone.tapText('Calculators');
   await phone.tapText('2 inputs · 1 result');

@@ -28,8 +28,9 @@ it('takes a new account from a description to an offline ticket on a second devi
     'Publish',
     'Open the app',
     'New ticket',
-  ])
+  ]) {
     await phone.tapButton(name);
+  }
 
   await phone.setOffline(true);
   await phone.fillField('Summary', 'Freezer not cooling');
@@ -40,8 +41,9 @@ it('takes a new account from a description to an offline ticket on a second devi
   await phone.setOffline(false);
 
   const secondPhone = await openPhone({ email });
-  for (const text of ['Repair desk', 'Freezer not cooling', 'History'])
+  for (const text of ['Repair desk', 'Freezer not cooling', 'History']) {
     await secondPhone.tapText(text);
+  }
   expect(await readScreen(secondPhone, /^Created this record/)).toMatch(
     /Today ML Maya Lind .* Created this record with 1 value/
   );

@@ -77,8 +77,9 @@ async function createScenario() {
     'Repair desk',
     DEFINITION
   );
-  for (const user of [users.editor, users.removed, otherMember])
+  for (const user of [users.editor, users.removed, otherMember]) {
     await project.addMember(user, 'editor');
+  }
   await project.addMember(users.viewer, 'viewer');
   await project.inviteAddress(users.invited.email, 'editor');
   await revokeMembership(project.getCallerContext(), {

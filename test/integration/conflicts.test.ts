@@ -64,8 +64,9 @@ it('logs one status change and rejects nothing when two people make the same mov
   const team = await createTeam();
   const { recordId, first, second } = await openTwoOfflineDevices(team);
 
-  for (const device of [first, second])
+  for (const device of [first, second]) {
     await device.changeRecord(recordId, { status: 'in_progress' });
+  }
   for (const device of [first, second]) await device.reconnect();
 
   expect(

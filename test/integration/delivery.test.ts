@@ -187,11 +187,13 @@ it('reports an unreachable server and keeps the badge when requests time out onl
 it('loses nothing when ten devices push to one record at once', async () => {
   const recordId = await team.project.createRecord(team.owner, 'ticket', { summary: 'Shared' });
   const devices = [];
-  for (let index = 0; index < 10; index += 1)
+  for (let index = 0; index < 10; index += 1) {
     devices.push(await openOfflineDevice(team.editor, team.projectId));
+  }
   const expectedCosts = buildList(100, (index) => index);
-  for (const cost of expectedCosts)
+  for (const cost of expectedCosts) {
     await devices[cost % 10]!.changeRecord(recordId, { values: { parts_cost: cost } });
+  }
 
   await Promise.all(
     devices.map((device) =>

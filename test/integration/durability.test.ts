@@ -36,8 +36,9 @@ it.each(buildList(12, (index) => index + 1))(
     device.storage.remainingWriteCount = writeCount;
     const reportedSummaries = [];
     for (const summary of ['A', 'B', 'C']) {
-      if ((await getOutcome(device.createRecord({ summary }))) === 'ok')
+      if ((await getOutcome(device.createRecord({ summary }))) === 'ok') {
         reportedSummaries.push(summary);
+      }
       await device.engine.syncNow();
     }
 
@@ -60,8 +61,9 @@ describe('when storage is full', () => {
 
   it('still sends every batch of the outbox', async () => {
     const device = await openOfflineDevice(team.editor, team.projectId);
-    for (let index = 0; index < 210; index += 1)
+    for (let index = 0; index < 210; index += 1) {
       await device.createRecord({ summary: `Ticket ${index}` });
+    }
     device.storage.isFull = true;
 
     await device.reconnect();

@@ -85,8 +85,9 @@ it('gives unsafe and colliding names safe, distinct paths', async () => {
     calculators: [],
   };
   await removeEditor();
-  for (const name of ['../a/b', '..\\a\\b'])
+  for (const name of ['../a/b', '..\\a\\b']) {
     await SeedProject.createPublished(serverContext, team.editor, name, definition);
+  }
 
   const csvPaths = Object.keys(await exportFiles(team.editor)).filter((path) =>
     path.endsWith('.csv')

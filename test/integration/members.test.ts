@@ -130,8 +130,9 @@ it('refuses to invite a current member', async () => {
 });
 
 it('refuses the invitation after the member limit', async () => {
-  for (let count = 3; count < MAX_MEMBER_COUNT; count += 1)
+  for (let count = 3; count < MAX_MEMBER_COUNT; count += 1) {
     await team.project.inviteAddress(`member${count}@example.com`, 'viewer');
+  }
 
   expect(await getOutcome(team.project.inviteAddress('extra@example.com', 'viewer'))).toBe(
     'member-limit'

@@ -96,8 +96,9 @@ it('deletes a photo that was picked but never saved', async () => {
 });
 
 it('evicts the oldest cached photos beyond the size limit', async () => {
-  for (const photoId of ['old', 'new'])
+  for (const photoId of ['old', 'new']) {
     await device.engine.photoFiles.cachePhoto(photoId, JPEG_BASE64);
+  }
 
   await device.engine.photoFiles.trimCache(10);
 

@@ -15,15 +15,18 @@ describe('when the second of five queued edits finds its record locked', () => {
     const team = await createTeam();
     const device = await openDevice(team.editor, team.projectId);
     const recordIds = [];
-    for (const summary of ['A', 'B', 'C', 'D', 'E'])
+    for (const summary of ['A', 'B', 'C', 'D', 'E']) {
       recordIds.push(await device.createRecord({ summary }));
+    }
     await device.engine.syncNow();
     device.isOffline = true;
-    for (const recordId of recordIds)
+    for (const recordId of recordIds) {
       await device.changeRecord(recordId, { values: { notes: 'Checked' } });
+    }
     const lockedId = recordIds[1]!;
-    for (const status of ['in_progress', 'done'])
+    for (const status of ['in_progress', 'done']) {
       await team.project.changeRecord(team.owner, lockedId, { status });
+    }
     await device.reconnect();
     return { ...team, device, lockedId };
   }

@@ -61,8 +61,9 @@ const databases = new Map<string, Database>();
 
 function createContext(actor: string) {
   if (actor === 'signed out') return environment.unauthenticatedContext();
-  if (actor === 'revoked session')
+  if (actor === 'revoked session') {
     return environment.authenticatedContext('owner', { auth_time: REVOKED_AT - 1 });
+  }
   return environment.authenticatedContext(actor, {
     auth_time: REVOKED_AT,
     email: `${actor}@example.com`,

@@ -6,9 +6,11 @@ import {
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { buildField } from '@/dev/seed/sampleDefinitions';
+
 import { createDeferred } from '../support/async';
 import { createTeam } from '../support/backend';
-import { JPEG_BASE64 } from '../support/builders';
+import { buildDefinition, JPEG_BASE64, TICKET } from '../support/builders';
 import {
   getLastAlert,
   pressButton,
@@ -16,8 +18,6 @@ import {
   TestApp,
   typeText,
 } from '../support/screens/testApp';
-import { buildField } from '@/dev/seed/sampleDefinitions';
-import { buildDefinition, TICKET } from '../support/builders';
 
 const CAMERA_RESULT = {
   canceled: false as const,

@@ -161,10 +161,11 @@ class Simulation {
     if (!record) return;
     const base = getEditBase(record);
     if (action.type === 'delete') return this.saveChange(device, base, { isDelete: true });
-    if (action.type === 'edit')
+    if (action.type === 'edit') {
       return this.saveChange(device, base, {
         values: this.buildValues(device, action.fieldSelector),
       });
+    }
 
     // An editor also attempts the owner's transitions, which the server must refuse.
     const status = selectElement(
@@ -175,11 +176,12 @@ class Simulation {
       ),
       action.statusSelector
     );
-    if (status)
+    if (status) {
       await this.saveChange(device, base, {
         status: status.key,
         values: action.hasEdit ? this.buildValues(device, 0) : {},
       });
+    }
   }
 
   private async saveChange(device: Device, base: EditBase, change: SeedChange) {
@@ -256,12 +258,13 @@ class Simulation {
       membershipId: userId,
       role,
     });
-    if (role === 'viewer')
+    if (role === 'viewer') {
       this.log.viewerPeriods.push({
         userId,
         after: await this.readSequenceNumber(),
         until: Infinity,
       });
+    }
   }
 
   private async readSequenceNumber() {

@@ -5,8 +5,9 @@ const TIMEOUT_MS = 60_000;
 export async function waitUntil(condition: () => unknown) {
   const deadline = performance.now() + TIMEOUT_MS;
   while (!(await condition())) {
-    if (performance.now() > deadline)
+    if (performance.now() > deadline) {
       throw new Error(`not true within ${TIMEOUT_MS} ms: ${condition}`);
+    }
     await sleep(20);
   }
 }

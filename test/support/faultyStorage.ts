@@ -14,8 +14,9 @@ export class FaultyStorage extends MemoryStorage {
 
   override async setItem(key: string, value: string) {
     if (this.isFull) throw new Error('database or disk is full');
-    if (Buffer.byteLength(value) > ANDROID_MAX_VALUE_BYTES)
+    if (Buffer.byteLength(value) > ANDROID_MAX_VALUE_BYTES) {
       throw new Error(`the value of ${key} is too large`);
+    }
     this.countWrite();
     await super.setItem(key, value);
   }

@@ -4,7 +4,7 @@ import { Formatter } from '@/services/i18n/formatter';
 
 const i18n = createI18n();
 const createFormatter = (language: Locale) =>
-  new Formatter(language, language, i18n.getFixedT(language));
+  new Formatter(language, language, '.', i18n.getFixedT(language));
 
 it.each([
   ['en', 'USD', '$1,234.50'],

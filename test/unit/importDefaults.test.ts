@@ -68,6 +68,12 @@ describe('inputs', () => {
     ).toEqual(['Yes', 'No']);
   });
 
+  it('lets a compared text be left empty, to reach the other branch', async () => {
+    expect(
+      calculateCell(await importCells({ A1: 'Yes', A2: '=IF(A1="Yes",1,2)' }), 'A2', { A1: '' })
+    ).toBe(2);
+  });
+
   it('offers an empty cell that a formula refers to', async () => {
     expect(getCell(await importCells({ A1: 'Discount', B2: '=100-B1' }), 'B1')).toMatchObject({
       role: 'input',
@@ -86,6 +92,7 @@ describe('inputs', () => {
   it.each([
     ['0%', 0.1, '25', 0.25],
     ['h:mm', 0.25, '12:00', 0.5],
+    ['m/d/yy h:mm', 46_000.25, '2027-01-09 18:00', 46_396.75],
     ['yyyy-mm-dd', 46_000, '2027-01-09', 46_396],
   ])('reads typed text in the unit of the format %s', async (format, value, text, expected) => {
     expect(

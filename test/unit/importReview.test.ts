@@ -1,7 +1,9 @@
 import { buildTemplate } from '@/dev/seed/sampleDefinitions';
 import { computeResultValues } from '@/domain/calculator/linkedRecord';
 import { diffDefinitions } from '@/domain/definition/diff';
-import { definitionSchema, EMPTY_DEFINITION } from '@/domain/definition/schema';
+import { removeField, upsertEntityType, upsertField } from '@/domain/definition/edits';
+import { definitionSchema, EMPTY_DEFINITION, type EntityType } from '@/domain/definition/schema';
+import { getField, requireEntityType } from '@/domain/definition/selectors';
 import { validateDefinition } from '@/domain/definition/validate';
 import { buildCalculator, convertToSheet } from '@/domain/import/calculator';
 import { addImportedCalculator, reviseCalculator } from '@/domain/import/linkedEntityType';
@@ -20,6 +22,29 @@ const importDefinition = (sheet: Sheet) =>
     { ...appText.import.resultType, language: 'en' },
     'USD'
   );
+
+function editBudgetItem(edit: (item: EntityType) => EntityType) {
+  const budget = buildTemplate('budget');
+  return upsertEntityType(budget, edit(requireEntityType(budget, 'item')));
+}
+
+describe('a record whose design was edited after the link', () => {
+  const record = { entityKey: 'item', values: { quantity: 1, unit_price: 10, planned_cost: 10 } };
+
+  it("is recomputed from a value that only the field's wider limit allows", () => {
+    const definition = editBudgetItem((item) =>
+      upsertField(item, { ...getField(item, 'tax_rate'), max: 300 })
+    );
+
+    expect(computeResultValues(definition, record, { tax_rate: 200 }).planned_cost).toBe(30);
+  });
+
+  it('loses a stale result when it no longer stores every input', () => {
+    const definition = editBudgetItem((item) => removeField(item, 'tax_rate'));
+
+    expect(computeResultValues(definition, record, { quantity: 2 }).planned_cost).toBeNull();
+  });
+});
 
 describe('an unsupported cell', () => {
   let sheet: Sheet;
@@ -123,8 +148,10 @@ describe('the linked entity type', () => {
   });
 });
 
-it("leaves a template's fields alone when its calculator is reopened and saved", () => {
-  const template = buildTemplate('budget');
+it("keeps the owner's field edits when a calculator is reopened and saved", () => {
+  const template = editBudgetItem((item) =>
+    upsertField(item, { ...getField(item, 'quantity'), label: 'Count', max: 9 })
+  );
   const calculator = template.calculators[0]!;
 
   const revised = reviseCalculator(

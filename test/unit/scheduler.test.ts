@@ -45,6 +45,20 @@ it('runs once more for all requests that arrive during a run', async () => {
   expect(runTask).toHaveBeenCalledTimes(2);
 });
 
+it('answers a request after a failed run although further runs keep being requested', async () => {
+  const scheduler = new TaskScheduler(
+    () => runRequest(() => createDeferred().promise, 65_000),
+    () => true
+  );
+  const onAnswered = jest.fn();
+  void scheduler.requestRun().then(onAnswered);
+  setInterval(() => scheduler.requestRun(), 60_000);
+
+  await jest.advanceTimersByTimeAsync(65_000);
+
+  expect(onAnswered).toHaveBeenCalled();
+});
+
 it('restarts a failed listener on the 60 second interval', async () => {
   const watchProjects = jest.fn((_onProjects, onError) => {
     onError(new Error('the stream closed'));

@@ -18,10 +18,10 @@ export async function requestAccountDeletion(
   const projects = await readQuery(
     getCollection(firestore, 'projects').where('memberIds', 'array-contains', userId)
   );
-  for (const { id: projectId, ownerId, deletedAt } of projects) {
+  for (const { id: projectId, ownerId } of projects) {
     if (ownerId === userId) await deleteProject(context, { projectId });
-    else if (deletedAt === null)
-      await revokeMembership(context, { projectId, membershipId: userId });
+    else
+      await revokeMembership(context, { projectId, membershipId: userId }, { allowDeleted: true });
   }
 
   const account = await auth.updateUser(userId, { disabled: true });

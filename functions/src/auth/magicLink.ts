@@ -59,8 +59,9 @@ export async function redeemMagicLink(
   const account =
     (await ignoreMissingAccount(auth.getUserByEmail(email))) ??
     (await auth.createUser({ email, emailVerified: true }));
-  if (account.disabled)
+  if (account.disabled) {
     throw new AppError('account-disabled', `account ${account.uid} is disabled`);
+  }
 
   const isPasswordReplaced = !account.emailVerified && context.userId !== account.uid;
   if (isPasswordReplaced) await invalidateCredentials(context, account);

@@ -37,8 +37,9 @@ export async function ensureUserDocument(
 ): Promise<ApiResponse<'ensureUserDocument'>> {
   const account = await context.auth.getUser(context.userId);
   const identity = { id: account.uid, email: account.email ?? '' };
-  if (await createMissingUserDocument(context, account, request))
+  if (await createMissingUserDocument(context, account, request)) {
     return { ...identity, displayName: request.displayName };
+  }
 
   const reference = getCollection(context.firestore, 'users').doc(account.uid);
   const user = await readDocument(reference);
@@ -58,8 +59,9 @@ export async function propagateDisplayName(context: ServerContext, userId: strin
     await commitProjectChange(context, projectId, async (project, batch) => {
       const user = await readDocument(getCollection(firestore, 'users').doc(userId));
       const membership = await readDocument(reference);
-      if (!project || !user || !membership || membership.displayName === user.displayName)
+      if (!project || !user || !membership || membership.displayName === user.displayName) {
         return { result: null, update: null };
+      }
       batch.update(reference, { displayName: user.displayName });
       return { result: null, update: { membershipRevision: project.membershipRevision + 1 } };
     });

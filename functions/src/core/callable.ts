@@ -56,8 +56,9 @@ export class CallableFactory {
   ): Callable {
     return this.createCallable(name, options, async (request) => {
       const userId = await this.findSessionUserId(request);
-      if (userId === null)
+      if (userId === null) {
         throw new AppError('session-expired', `${name} requires a valid session`);
+      }
       return handler({ ...this.context, userId }, parseRequest(name, request.data));
     });
   }

@@ -33,7 +33,8 @@ export async function commitProjectChange<Result>(
   projectId: string,
   prepareChange: (
     project: Project | undefined,
-    batch: WriteBatch
+    batch: WriteBatch,
+    attemptCount: number
   ) => Promise<ProjectChange<Result>> | ProjectChange<Result>
 ): Promise<Result> {
   const reference = getCollection(firestore, 'projects').doc(projectId);
@@ -41,7 +42,7 @@ export async function commitProjectChange<Result>(
     const snapshot = await reference.get();
     const project = snapshot.data();
     const batch = firestore.batch();
-    const { result, update } = await prepareChange(project, batch);
+    const { result, update } = await prepareChange(project, batch, attemptCount);
     if (!project || !update) return result;
 
     const fields = { ...update, revision: project.revision + 1, updatedAt: getNow().toISOString() };

@@ -48,8 +48,9 @@ export async function designProject(
   const turn = await runChatTurn(context, request, definition);
   return commitProjectChange(context, projectId, (latestProject, batch) => {
     const ownedProject = requireOwner(latestProject, context.userId);
-    if (ownedProject.draftVersionId === requestId)
+    if (ownedProject.draftVersionId === requestId) {
       return { result: { versionId: requestId }, update: null };
+    }
     assertCurrentDraft(ownedProject, baseVersionId);
     addChatMessages(context, batch, request, turn, ownedProject.versionCount);
     return reviseDraft(context, batch, ownedProject, turn.version, turn.projectName);

@@ -56,8 +56,9 @@ async function writeProjects(
   const startIndex = cursor
     ? entries.findIndex(({ project }) => project.id === cursor.projectId)
     : 0;
-  if (startIndex === -1)
+  if (startIndex === -1) {
     throw new AppError('not-a-member', 'cursor.projectId is not a project of the caller');
+  }
 
   for (const { project, directory } of entries.slice(startIndex)) {
     const projectExport = {
@@ -111,15 +112,17 @@ async function writeProject(
 
   const sections = listSections(projectExport);
   const startIndex = start ? sections.findIndex(({ key }) => key === start.sectionKey) : 0;
-  if (startIndex === -1)
+  if (startIndex === -1) {
     throw new AppError('invalid-request', 'cursor.sectionKey is not a section of the project');
+  }
 
   for (const { key, writeDocuments } of sections.slice(startIndex)) {
     for await (const lastDocumentId of writeDocuments(
       key === start?.sectionKey ? start.lastDocumentId : null
     )) {
-      if (zip.byteCount >= PART_THRESHOLD_BYTES)
+      if (zip.byteCount >= PART_THRESHOLD_BYTES) {
         return { projectId: project.id, sectionKey: key, lastDocumentId };
+      }
     }
   }
   return null;

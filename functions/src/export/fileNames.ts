@@ -11,8 +11,9 @@ export function createFileNamer(reservedNames: readonly string[] = []): (label: 
       sanitizeFileName(label.normalize('NFC').replace(/^\.+/, ''), { replacement: '_' }).trim() ||
       '_';
     let name = baseName;
-    for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix += 1)
+    for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix += 1) {
       name = `${baseName} (${suffix})`;
+    }
     usedNames.add(name.toLowerCase());
     return name;
   };

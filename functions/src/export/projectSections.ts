@@ -75,10 +75,11 @@ async function* writeRecords(
   for await (const page of readPages(collection, query.limit(ROW_PAGE_SIZE), lastId)) {
     for (const record of page) {
       titles.set(record.id, formatter.getRecordTitle(record));
-      if (!record.deleted)
+      if (!record.deleted) {
         zip.appendContent(
           formatCsv([formatter.getRecordRow(entityType, record)], decimalSeparator)
         );
+      }
       yield record.id;
     }
   }

@@ -25,8 +25,11 @@ export function analyzeSheet(workbook: Workbook, sheet: Worksheet): Sheet {
     externalCells: [],
     mainCell: null,
   };
-  if ([...sheet.cells.values()].filter(({ formula }) => formula).length > MAX_CALCULATOR_CELL_COUNT)
+  if (
+    [...sheet.cells.values()].filter(({ formula }) => formula).length > MAX_CALCULATOR_CELL_COUNT
+  ) {
     return oversizedSheet;
+  }
 
   const formulaCells = collectFormulaCells(workbook, sheet);
   const localCells = [...formulaCells, ...collectConstantCells(sheet, formulaCells)];
@@ -38,8 +41,9 @@ export function analyzeSheet(workbook: Workbook, sheet: Worksheet): Sheet {
   const graph = buildSheetGraph({ cells, externalCells });
   const defaults = assignDefaultRoles(addConstraints(workbook, sheet, cells, graph), graph, sheet);
   const describedCells = addLabels(sheet, defaults.cells);
-  if (getJsonByteCount([describedCells.map(buildHiddenCell), externalCells]) > MAX_CELL_BYTES)
+  if (getJsonByteCount([describedCells.map(buildHiddenCell), externalCells]) > MAX_CELL_BYTES) {
     return oversizedSheet;
+  }
 
   return {
     name: sheet.name,

@@ -120,8 +120,9 @@ function findStorageProblem(sheet: Worksheet, address: string): SheetCell['probl
 export function convertNumericText(cell: SheetCell, dependentExpressions: string[]): SheetCell {
   const parsed = typeof cell.value === 'string' ? parseNumber(cell.value.trim()) : null;
   const distinguishesText = /[=<>]|\b(SUM|MIN|MAX|AVERAGE|AND|OR|IF)\(/i;
-  if (!parsed || dependentExpressions.some((expression) => distinguishesText.test(expression)))
+  if (!parsed || dependentExpressions.some((expression) => distinguishesText.test(expression))) {
     return cell;
+  }
   const numberFormat = String(cell.value).includes('%') ? '0.##%' : cell.numberFormat;
   return { ...cell, value: parsed.value, numberFormat };
 }

@@ -12,7 +12,7 @@ import { MAX_LABEL_LENGTH, MAX_OPTION_COUNT } from '@/domain/limits';
 import { normalizeFormula } from './normalizeFormula';
 import { type DataValidation, findWorksheet, type Workbook, type Worksheet } from './workbook';
 
-type Constraints = Pick<SheetCell, 'options' | 'min' | 'max'>;
+type Constraints = Partial<Pick<SheetCell, 'options' | 'min' | 'max' | 'required'>>;
 
 interface ConstraintSource {
   workbook: Workbook;
@@ -33,10 +33,11 @@ export function findConstraints(cell: SheetCell, source: ConstraintSource): Cons
   if (listedValues.length > 0) return buildOptions(cell, listedValues);
   if (typeof cell.value === 'boolean') return buildOptions(cell, [true, false]);
   if (typeof cell.value === 'number') return {};
-  return buildOptions(
-    cell,
-    source.dependentExpressions.flatMap((expression) => findComparedTexts(cell.cell, expression))
+  // An empty choice stands for every text that the formulas do not name.
+  const comparedTexts = source.dependentExpressions.flatMap((expression) =>
+    findComparedTexts(cell.cell, expression)
   );
+  return { ...buildOptions(cell, comparedTexts), required: false };
 }
 
 function getLimits({ type, operator, formulas }: DataValidation): Constraints {

@@ -80,8 +80,9 @@ export function resolveExternalCells(
 function expandRange(workbook: Workbook, range: CellRange | null): string[] {
   if (!range) return [];
   const sheet = findWorksheet(workbook, range.sheet);
-  if (!sheet || getCellCount(range) === 1)
+  if (!sheet || getCellCount(range) === 1) {
     return listAddresses({ ...range, bottom: range.top, right: range.left });
+  }
   return sheet.resolveRange({ ...range, sheet: '' }).map((address) => `${sheet.key}!${address}`);
 }
 

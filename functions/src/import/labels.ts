@@ -63,10 +63,12 @@ export class LabelFinder {
     const mergedRange = this.sheet.mergedRanges.find((range) => isInRange(range, row, column));
     const address = formatAddress('', mergedRange?.top ?? row, mergedRange?.left ?? column);
     const { value = null, numberFormat } = this.sheet.cells.get(address) ?? {};
-    if (value === null || value instanceof FormulaError || this.valueAddresses.has(address))
+    if (value === null || value instanceof FormulaError || this.valueAddresses.has(address)) {
       return undefined;
-    if (typeof value === 'number' && getNumberKind(numberFormat) === 'date')
+    }
+    if (typeof value === 'number' && getNumberKind(numberFormat) === 'date') {
       return formatCellValue(value, numberFormat, 'en');
+    }
     // Text that starts with "=" spells out a formula for the reader.
     const isLabel = typeof value === 'string' && LABEL_TEXT.test(value) && !/^\s*[=＝]/.test(value);
     return isLabel ? cleanLabel(value) : undefined;

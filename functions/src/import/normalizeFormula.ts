@@ -31,8 +31,9 @@ function normalizeReference(
   if (!reference || context.length > 1) return text;
 
   const sheetKey = context[0]?.toLowerCase() ?? sheet.key;
-  if ('range' in reference)
+  if ('range' in reference) {
     return sheetKey === sheet.key ? text.slice(text.lastIndexOf('!') + 1) : text;
+  }
 
   const definition = findNameDefinition(workbook, reference.name, sheetKey);
   return definition !== undefined && depth < MAX_NAME_DEPTH

@@ -17,8 +17,9 @@ export async function parseWorkbook({
   const sheets = workbook.sheets.filter(
     ({ isHidden, cells }) => !isHidden && [...cells.values()].some(hasContent)
   );
-  if (sheets.length === 0)
+  if (sheets.length === 0) {
     throw new AppError('workbook-empty', 'no visible sheet has a value or a formula');
+  }
   return removeUndefinedProperties({
     sheets: sheets.map((sheet) => analyzeSheet(workbook, sheet)),
   });

@@ -106,8 +106,9 @@ async function consumeInvitation(
   );
   const invitation = await readDocument(reference);
   if (!invitation) throw notFoundError;
-  if (!emailVerified)
+  if (!emailVerified) {
     throw new AppError('email-unverified', `the email of user ${context.userId} is not verified`);
+  }
 
   batch.delete(reference);
   return { project, invitation };

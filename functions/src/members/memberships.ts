@@ -27,14 +27,15 @@ export function setMemberRole(
 /** Cancels an invitation, removes a member, or lets the caller leave. */
 export function revokeMembership(
   context: CallerContext,
-  { projectId, membershipId }: ApiRequest<'revokeMembership'>
+  { projectId, membershipId }: ApiRequest<'revokeMembership'>,
+  { allowDeleted = false } = {}
 ): Promise<ApiResponse<'revokeMembership'>> {
   const reference = getProjectCollection(context.firestore, projectId, 'memberships').doc(
     membershipId
   );
   const requireAccess = membershipId === context.userId ? requireMember : requireOwner;
   return commitProjectChange(context, projectId, async (storedProject, batch) => {
-    const project = requireAccess(storedProject, context.userId);
+    const project = requireAccess(storedProject, context.userId, { allowDeleted });
     const membership = await readChangeableMembership(reference);
     // A former member's document stays, so that history keeps their name.
     if (membership.accepted) batch.update(reference, { removedAt: context.getNow().toISOString() });
@@ -57,7 +58,8 @@ async function readChangeableMembership(
   if (!membership || membership.removedAt !== null) {
     throw new AppError('membership-not-found', `membership ${reference.id} does not exist`);
   }
-  if (membership.role === 'owner')
+  if (membership.role === 'owner') {
     throw new AppError('role-denied', "the owner's membership cannot be changed");
+  }
   return membership;
 }

@@ -61,8 +61,9 @@ export function undoDraft(
       projectId,
       baseVersionId
     );
-    if (parentVersionId === null)
+    if (parentVersionId === null) {
       throw new AppError('nothing-to-undo', `version ${baseVersionId} has no parent`);
+    }
 
     const replies = await getProjectCollection(context.firestore, projectId, 'chatMessages')
       .where('resultingVersionId', '==', baseVersionId)

@@ -80,6 +80,7 @@ export function assertCurrentDraft(project: Project, versionId: string | null): 
 
 export function assertValidDefinition(definition: Definition): void {
   const issues = validateDefinition(definition);
-  if (issues.length > 0)
+  if (issues.length > 0) {
     throw new AppError('invalid-definition', issues.map(({ message }) => message).join('; '));
+  }
 }

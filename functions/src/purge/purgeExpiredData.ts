@@ -55,8 +55,9 @@ export async function purgeExpiredData(context: ServerContext): Promise<void> {
 
 export async function purgeProject({ firestore }: ServerContext, projectId: string): Promise<void> {
   const reference = getCollection(firestore, 'projects').doc(projectId);
-  for (const collection of await reference.listCollections())
+  for (const collection of await reference.listCollections()) {
     await firestore.recursiveDelete(collection);
+  }
   await reference.delete();
 }
 

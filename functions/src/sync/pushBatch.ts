@@ -78,8 +78,9 @@ export class PushBatch {
       outcome,
       rejectionCode,
     }));
-    if (project.deletedAt !== null || membership.removedAt !== null)
+    if (project.deletedAt !== null || membership.removedAt !== null) {
       return { results, records: [], history: [] };
+    }
     return {
       results,
       records: [...this.answeredRecords.values()].map(convertToRecordDocument),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { ApiRequest, ApiResponse } from '@/domain/api';
 import { idSchema } from '@/domain/identity';
-import type { Membership, Project } from '@/domain/projects/project';
+import type { Project } from '@/domain/projects/project';
 import { outboxItemSchema, type RejectionCode } from '@/domain/records/schema';
 
 import { assertSameUser } from '../core/access';
@@ -27,14 +27,11 @@ export async function pushOutbox(
     id: itemIdSchema.safeParse(value).data?.id,
     item: outboxItemSchema.safeParse(value).data,
   }));
-
-  return commitProjectChange(context, request.projectId, async (project, batch) => {
-    if (!project) return rejectAllItems(receivedItems, 'project-deleted');
-    const memberships = getProjectCollection(context.firestore, project.id, 'memberships');
-    const membership = await readDocument(memberships.doc(context.userId));
-    if (!membership) return rejectAllItems(receivedItems, 'not-a-member');
-    return mergeItems(context, project, membership, receivedItems, batch);
-  });
+  return commitProjectChange(context, request.projectId, (project, batch, attemptCount) =>
+    project
+      ? mergeItems(context, project, receivedItems, batch, attemptCount)
+      : rejectAllItems(receivedItems, 'project-deleted')
+  );
 }
 
 function rejectAllItems(
@@ -52,30 +49,33 @@ function rejectAllItems(
 async function mergeItems(
   context: CallerContext,
   project: Project,
-  membership: Membership,
   receivedItems: ReceivedItem[],
-  writeBatch: WriteBatch
+  writeBatch: WriteBatch,
+  attemptCount: number
 ): Promise<ProjectChange<PushResponse>> {
-  const historyCollection = getProjectCollection(context.firestore, project.id, 'history');
-  const recordCollection = getProjectCollection(context.firestore, project.id, 'records');
+  const { firestore, userId } = context;
+  const historyCollection = getProjectCollection(firestore, project.id, 'history');
+  const recordCollection = getProjectCollection(firestore, project.id, 'records');
   const items = receivedItems.flatMap(({ item }) => item ?? []);
   const versionIds = [
     project.liveVersionId ?? [],
     ...items.map(({ payload }) => payload.schemaVersionId),
   ].flat();
 
-  // History is read first: the record returned for a duplicate must be at least as new as its save.
-  const storedResults = await readDocumentsById(
-    historyCollection,
-    receivedItems.flatMap(({ id }) => id ?? [])
-  );
-  const [records, definitions] = await Promise.all([
+  // Duplicates are rare, so the first attempt does not look for them: a duplicate fails the `create`
+  // of its history document, and the retry finds it. Its record is read afterwards, so it is not older.
+  const possibleDuplicateIds =
+    attemptCount === 1 ? [] : receivedItems.flatMap(({ id }) => id ?? []);
+  const storedResults = await readDocumentsById(historyCollection, possibleDuplicateIds);
+  const [membership, records, definitions] = await Promise.all([
+    readDocument(getProjectCollection(firestore, project.id, 'memberships').doc(userId)),
     readDocumentsById(
       recordCollection,
       items.map(({ recordId }) => recordId)
     ),
     readPublishedDefinitions(context, project.id, versionIds),
   ]);
+  if (!membership) return rejectAllItems(receivedItems, 'not-a-member');
 
   const receivedAt = context.getNow().toISOString();
   const pushBatch = new PushBatch({
