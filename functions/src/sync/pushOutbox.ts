@@ -13,6 +13,8 @@ import type { CallerContext } from '../core/context';
 import { readPublishedDefinitions } from '../projects/versions';
 import { PushBatch, type ReceivedItem } from './pushBatch';
 
+import { getRecordUpdate } from './recordDocument';
+
 type PushResponse = ApiResponse<'pushOutbox'>;
 
 const itemIdSchema = z.object({ id: idSchema });
@@ -93,7 +95,11 @@ async function mergeItems(
 
   for (const document of pushBatch.newResults)
     writeBatch.create(historyCollection.doc(document.id), document);
-  for (const record of pushBatch.changedRecords.values())
-    writeBatch.set(recordCollection.doc(record.id), record);
+  for (const [recordId, record] of pushBatch.changedRecords) {
+    const previous = records.get(recordId);
+    if (previous)
+      writeBatch.update(recordCollection.doc(recordId), getRecordUpdate(previous, record));
+    else writeBatch.create(recordCollection.doc(recordId), record);
+  }
   return { result: pushBatch.getResponse(), update: pushBatch.getProjectUpdate() };
 }
