@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { formatInputText, parseInputText } from '@/domain/calculator/inputText';
-import { getNumberKind, getUnitText } from '@/domain/calculator/numberFormat';
+import { formatCellValue, getNumberKind, getUnitText } from '@/domain/calculator/numberFormat';
 import type { CalculatorInput } from '@/domain/definition/schema';
 import { useFormatter, useRuntime } from '@/hooks/useRuntime';
 import { describeLimits, describeValueError } from '@/services/i18n/messages';
@@ -79,9 +79,12 @@ export const CalculatorInputField = memo(function CalculatorInputField({
       );
     case 'percent':
       return <NumberField {...textProps} min={input.min} suffix="%" />;
-    case 'plain':
-      return (
-        <NumberField {...textProps} min={input.min} suffix={getUnitText(input.numberFormat)} />
-      );
+    case 'plain': {
+      const unit = getUnitText(input.numberFormat);
+      const unitProps = formatCellValue(1, input.numberFormat, 'en').startsWith(unit)
+        ? { prefix: unit }
+        : { suffix: unit };
+      return <NumberField {...textProps} {...unitProps} min={input.min} />;
+    }
   }
 });

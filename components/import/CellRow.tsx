@@ -17,6 +17,7 @@ import { CellHeading } from './CellHeading';
 
 /** A longer label gets the full width, with the role control on its own line. */
 const MAX_INLINE_LABEL_LENGTH = 22;
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Text without choices cannot be an input, because an input is a number or a choice. */
 function getAvailableRoles({ problem, value, options }: SheetCell): CellRole[] {
@@ -80,7 +81,7 @@ export function CellRow({
             {isInput ? `${content} · ${constraints ?? ''}` : content}
             {isInput && constraints === undefined && (
               <AppText variant="footnote" weight="semibold" color="blue">
-                {t('import.setLimits')}
+                {t('import.setLimits').replaceAll(' ', NO_BREAK_SPACE)}
               </AppText>
             )}
           </AppText>

@@ -11,7 +11,7 @@ import { ButtonGroup } from '../common/ButtonGroup';
 import { Card } from '../common/Card';
 import { CellHeading } from './CellHeading';
 
-const MAX_NAMED_CELL_COUNT = 5;
+const MAX_NAMED_CELL_COUNT = 4;
 
 interface ProblemCardProps {
   review: Review;

@@ -113,6 +113,7 @@ export function SheetReview({
 
   function findBlocker(): string | undefined {
     const { blockingCells, inputs, outputs } = review;
+    if (sheet.cells.every(({ problem }) => problem)) return t('import.nothingSupported');
     if (blockingCells.length > 0) return t('import.fixCells', { count: blockingCells.length });
     if (outputs.length === 0) return t('definitionIssues.no-output');
     return inputs.length + outputs.length > MAX_VISIBLE_CELL_COUNT

@@ -83,23 +83,8 @@ export function buildHiddenCell({
 export function convertToSheet({ name, inputs, outputs, hiddenCells = [] }: Calculator): Sheet {
   const isExternal = ({ cell }: HiddenCell): boolean => isExternalReference(cell);
   const inputCells = inputs.map(
-    ({
-      cell,
-      label,
-      numberFormat,
-      required,
-      options,
-      min,
-      max,
-      defaultValue = null,
-    }): SheetCell => ({
-      cell,
-      label,
-      numberFormat,
-      required,
-      options,
-      min,
-      max,
+    ({ type, fieldKey, defaultValue = null, ...settings }): SheetCell => ({
+      ...settings,
       role: 'input',
       value: defaultValue,
       references: [],

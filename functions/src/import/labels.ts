@@ -38,9 +38,14 @@ export class LabelFinder {
       ])
     );
     for (const [label, group] of findDuplicateGroups(labels)) {
-      const headings = new Map(group.map((address) => [address, this.findColumnHeading(address)]));
-      if (new Set(headings.values()).size === 1) continue;
-      for (const [address, heading] of headings) {
+      // A heading can have two rows, of which only the upper one tells the columns apart.
+      const headings = [0, 1]
+        .map(
+          (level) =>
+            new Map(group.map((address) => [address, this.findColumnHeading(address, level)]))
+        )
+        .find((candidates) => new Set(candidates.values()).size > 1);
+      for (const [address, heading] of headings ?? []) {
         if (heading && heading !== label) labels.set(address, `${label} · ${heading}`);
       }
     }
@@ -50,11 +55,12 @@ export class LabelFinder {
     return labels;
   }
 
-  private findColumnHeading(address: string): string | undefined {
+  /** `level` selects the text that many rows above the nearest heading. */
+  private findColumnHeading(address: string, level = 0): string | undefined {
     const { row, column } = parseAddress(address);
     for (let distance = 1; distance <= Math.min(row, MAX_ABOVE_DISTANCE); distance += 1) {
-      const text = this.readLabel(row - distance, column);
-      if (text) return text;
+      if (this.readLabel(row - distance, column))
+        return this.readLabel(row - distance - level, column);
     }
     return undefined;
   }
