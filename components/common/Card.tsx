@@ -29,7 +29,7 @@ export function ListCard({ children }: Pick<CardProps, 'children'>): ReactElemen
   );
 }
 
-export function Divider(): ReactElement {
+function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 

@@ -56,18 +56,20 @@ export function createRecordFilters(
   const searchTerms = normalizeSearchText(options.searchText).split(/\s+/).filter(Boolean);
 
   const filters: RecordFilter[] = [];
-  if (statusKey !== undefined)
+  if (statusKey !== undefined) {
     filters.push({ key: `status:${statusKey}`, matches: (record) => record.status === statusKey });
+  }
   if (personFields.length > 0) {
     filters.push({
       key: 'assigned',
       matches: ({ values }) => personFields.some(({ key }) => values[key] === userId),
     });
   }
-  for (const term of searchTerms)
+  for (const term of searchTerms) {
     filters.push({
       key: `term:${term}`,
       matches: (record) => getSearchText(record).includes(term),
     });
+  }
   return filters;
 }

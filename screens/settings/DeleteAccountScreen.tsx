@@ -31,8 +31,9 @@ export function DeleteAccountScreen(): ReactElement {
   const isConfirmed = emailSchema.safeParse(typedEmail).data === user?.email;
 
   const deleteAccount = useAsyncAction(async () => {
-    if (!(await syncPendingChanges(t('sync.undeliveredWarning'), t('deleteAccount.action'))))
+    if (!(await syncPendingChanges(t('sync.undeliveredWarning'), t('deleteAccount.action')))) {
       return;
+    }
     await callApi('requestAccountDeletion', {});
     await signOut({ keepUnsyncedWork: false });
     showToast('success', t('deleteAccount.done', { days: RETENTION_DAYS }));

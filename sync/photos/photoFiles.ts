@@ -62,8 +62,9 @@ export class PhotoFiles {
   async cachePhoto(photoId: string, jpegBase64: string): Promise<void> {
     await this.cacheDirectory.writeFile(getFileName(photoId), jpegBase64);
     // Listing a directory blocks the JavaScript thread, so it is not done for every photo.
-    if (this.cachedPhotoCount % TRIM_INTERVAL === 0)
+    if (this.cachedPhotoCount % TRIM_INTERVAL === 0) {
       await this.trimCache(MAX_CACHE_BYTES - TRIM_INTERVAL * MAX_PHOTO_BYTES);
+    }
     this.cachedPhotoCount += 1;
   }
 

@@ -7,7 +7,7 @@ export function getDeviceKey(name: 'session' | 'language' | 'magicLink'): string
   return `${FORMAT_PREFIX}device/${name}`;
 }
 
-export function getAccountPrefix(userId: string): string {
+function getAccountPrefix(userId: string): string {
   return `${FORMAT_PREFIX}${userId}/`;
 }
 

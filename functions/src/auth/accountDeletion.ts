@@ -20,8 +20,9 @@ export async function requestAccountDeletion(
   );
   for (const { id: projectId, ownerId } of projects) {
     if (ownerId === userId) await deleteProject(context, { projectId });
-    else
+    else {
       await revokeMembership(context, { projectId, membershipId: userId }, { allowDeleted: true });
+    }
   }
 
   const account = await auth.updateUser(userId, { disabled: true });

@@ -31,11 +31,15 @@ interface ProjectDocuments {
   photos: { id: string; jpeg: Buffer; createdBy: string; createdAt: string };
 }
 
+function getTypedCollection<Data>(firestore: Firestore, path: string): CollectionReference<Data> {
+  return firestore.collection(path) as CollectionReference<Data>;
+}
+
 export function getCollection<Name extends keyof RootDocuments>(
   firestore: Firestore,
   name: Name
 ): CollectionReference<RootDocuments[Name]> {
-  return firestore.collection(name) as CollectionReference<RootDocuments[Name]>;
+  return getTypedCollection(firestore, name);
 }
 
 export function getProjectCollection<Name extends keyof ProjectDocuments>(
@@ -43,9 +47,7 @@ export function getProjectCollection<Name extends keyof ProjectDocuments>(
   projectId: string,
   name: Name
 ): CollectionReference<ProjectDocuments[Name]> {
-  return firestore.collection(`projects/${projectId}/${name}`) as CollectionReference<
-    ProjectDocuments[Name]
-  >;
+  return getTypedCollection(firestore, `projects/${projectId}/${name}`);
 }
 
 /** Returns the saves of a project in order. Receipts have no `sequenceNumber` and do not match. */

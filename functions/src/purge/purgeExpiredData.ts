@@ -18,7 +18,7 @@ import { readInvitations } from '../members/invitations';
 import { buildMemberRemoval } from '../members/memberships';
 
 /** Leaves several nightly runs in which to retry a failure before the promised 30 days end. */
-export const ACCOUNT_PURGE_DELAY_DAYS = 25;
+const ACCOUNT_PURGE_DELAY_DAYS = 25;
 
 /**
  * Deletes expired projects, accounts, codes and counters. The document that marks each as expired

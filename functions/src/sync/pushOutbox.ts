@@ -12,7 +12,6 @@ import { commitProjectChange, type ProjectChange } from '../core/commit';
 import type { CallerContext } from '../core/context';
 import { readPublishedDefinitions } from '../projects/versions';
 import { PushBatch, type ReceivedItem } from './pushBatch';
-
 import { getRecordUpdate } from './recordDocument';
 
 type PushResponse = ApiResponse<'pushOutbox'>;
@@ -93,13 +92,14 @@ async function mergeItems(
     if (pushBatch.isFull()) break;
   }
 
-  for (const document of pushBatch.newResults)
+  for (const document of pushBatch.newResults) {
     writeBatch.create(historyCollection.doc(document.id), document);
+  }
   for (const [recordId, record] of pushBatch.changedRecords) {
     const previous = records.get(recordId);
-    if (previous)
+    if (previous) {
       writeBatch.update(recordCollection.doc(recordId), getRecordUpdate(previous, record));
-    else writeBatch.create(recordCollection.doc(recordId), record);
+    } else writeBatch.create(recordCollection.doc(recordId), record);
   }
   return { result: pushBatch.getResponse(), update: pushBatch.getProjectUpdate() };
 }
