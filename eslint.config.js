@@ -53,7 +53,7 @@ module.exports = defineConfig([
   {
     plugins: { 'simple-import-sort': importSort },
     rules: {
-      curly: ['error', 'multi-line'],
+      curly: ['error', 'multi-line', 'consistent'],
       'simple-import-sort/imports': 'error',
       'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
       // TypeScript checks these, without parsing every dependency again.

@@ -20,8 +20,9 @@ export function NativeDateInput(props: DateInputProps): ReactElement {
   function openPicker(): void {
     Keyboard.dismiss();
     const date = value === '' ? new Date() : parseDateValue(value);
-    if (Platform.OS === 'ios') setSheetDate(date);
-    else {
+    if (Platform.OS === 'ios') {
+      setSheetDate(date);
+    } else {
       DateTimePickerAndroid.open({
         value: date,
         onValueChange: (_event, newDate) => onChange(formatDateValue(newDate)),

@@ -19,8 +19,9 @@ export async function requestAccountDeletion(
     getCollection(firestore, 'projects').where('memberIds', 'array-contains', userId)
   );
   for (const { id: projectId, ownerId } of projects) {
-    if (ownerId === userId) await deleteProject(context, { projectId });
-    else {
+    if (ownerId === userId) {
+      await deleteProject(context, { projectId });
+    } else {
       await revokeMembership(context, { projectId, membershipId: userId }, { allowDeleted: true });
     }
   }

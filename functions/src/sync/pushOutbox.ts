@@ -99,7 +99,9 @@ async function mergeItems(
     const previous = records.get(recordId);
     if (previous) {
       writeBatch.update(recordCollection.doc(recordId), getRecordUpdate(previous, record));
-    } else writeBatch.create(recordCollection.doc(recordId), record);
+    } else {
+      writeBatch.create(recordCollection.doc(recordId), record);
+    }
   }
   return { result: pushBatch.getResponse(), update: pushBatch.getProjectUpdate() };
 }
