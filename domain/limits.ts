@@ -22,7 +22,7 @@ export const MAX_SIGNIFICANT_DIGITS = 15;
 export const MAX_RECORD_BYTES = 100 * 1024;
 export const MAX_MEMBER_COUNT = 100;
 
-export const MAX_PUSH_ITEM_COUNT = 200;
+export const MAX_PUSH_ITEM_COUNT = 500;
 export const MAX_PUSH_BYTES = 1 * MEGABYTE;
 export const MAX_PULL_DOCUMENT_COUNT = 1000;
 export const MAX_PULL_BYTES = 2 * MEGABYTE;

@@ -45,11 +45,12 @@ export class ProjectSync {
     const { replica, context } = this;
     const initialProject = getAvailableProject(replica.getMetadata());
     const hasUnsentItems = replica.outbox.getItems().length > 0;
+    const hasTimedOut = this.scheduler.store.getState().errorReason === 'timeout';
     try {
       if (initialProject) await replica.cache.prepareCursors(initialProject);
     } finally {
       // Full storage must not keep queued items from being sent.
-      await pushOutbox(replica, context);
+      await pushOutbox(replica, context, { hasTimedOut });
     }
 
     const project = getAvailableProject(replica.getMetadata());

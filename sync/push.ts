@@ -8,22 +8,31 @@ import type { SyncContext } from './context';
 import type { ProjectReplica } from './projectReplica';
 import { buildUnsavedItem } from './unsavedChange';
 
+const FULL_BATCH = { itemCount: MAX_PUSH_ITEM_COUNT, byteCount: MAX_PUSH_BYTES };
+/** Used after a timeout, because a slow connection would time out on every full batch. */
+const SMALL_BATCH = { itemCount: 25, byteCount: 32 * 1024 };
+
 /**
  * Sends the outbox in batches until it is empty. Only a result in a successful response removes an
  * item. If a response cannot be stored, its items and all later ones stay queued but are still sent.
  */
-export async function pushOutbox(replica: ProjectReplica, context: SyncContext): Promise<void> {
+export async function pushOutbox(
+  replica: ProjectReplica,
+  context: SyncContext,
+  { hasTimedOut }: { hasTimedOut: boolean }
+): Promise<void> {
   const { userId, transport } = context;
+  const batchLimit = hasTimedOut ? SMALL_BATCH : FULL_BATCH;
   let keptItemCount = 0;
   let storageError: unknown;
 
   while (keptItemCount < replica.outbox.getItems().length) {
     const queuedItems = replica.outbox
       .getItems()
-      .slice(keptItemCount, keptItemCount + MAX_PUSH_ITEM_COUNT);
+      .slice(keptItemCount, keptItemCount + batchLimit.itemCount);
     const items = takeWithinBytes(
       queuedItems.map(({ item }) => item),
-      MAX_PUSH_BYTES
+      batchLimit.byteCount
     );
     const response = await transport.callApi('pushOutbox', {
       userId,

@@ -185,7 +185,7 @@ describe('before a handler runs', () => {
   });
 
   it.each<[ApiName, string, object]>([
-    ['pushOutbox', '201 items', { items: buildList(201, () => ({})) }],
+    ['pushOutbox', '501 items', { items: buildList(501, () => ({})) }],
     ['pushOutbox', 'more than 1 MB', { items: ['x'.repeat(1_100_000)] }],
     [
       'uploadPhoto',

@@ -40,6 +40,21 @@ it('applies every item once and in order after a lost response and an expired to
   expect(await readCreatedSummaries()).toEqual(['A', 'B', 'C']);
 });
 
+it('empties the outbox over a connection on which a large batch times out', async () => {
+  const device = await openOfflineDevice(team.editor, team.projectId);
+  const summaries = buildList(60, (index) => `Ticket ${index}`);
+  for (const summary of summaries) await device.createRecord({ summary });
+  device.intercept = (send, _name, request) =>
+    JSON.stringify(request).length > 12_000
+      ? Promise.reject(new AppError('timeout', 'the request exceeded its deadline'))
+      : send();
+
+  await device.reconnect();
+  await waitUntil(() => device.pendingCount === 0);
+
+  expect(await readCreatedSummaries()).toEqual(summaries);
+});
+
 it('keeps the outbox when a request is denied without a result', async () => {
   const device = await queueThreeRecords();
   device.intercept = () => Promise.reject(new AppError('not-a-member', 'a proxy answered 403'));
