@@ -27,10 +27,12 @@ beforeEach(async () => {
     projectId,
     new SimulatedNetwork(serverContext, projectId).createTransport(user.id)
   );
-  for (const [key, value] of Object.entries(deviceFixture.storage))
+  for (const [key, value] of Object.entries(deviceFixture.storage)) {
     device.storage.entries.set(key, JSON.stringify(value));
-  for (const [path, base64] of Object.entries(deviceFixture.documents))
+  }
+  for (const [path, base64] of Object.entries(deviceFixture.documents)) {
     device.fileSystem.files.documents.set(path, base64);
+  }
   device.isOffline = true;
   await device.restartApp();
 });

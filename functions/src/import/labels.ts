@@ -59,8 +59,9 @@ export class LabelFinder {
   private findColumnHeading(address: string, level = 0): string | undefined {
     const { row, column } = parseAddress(address);
     for (let distance = 1; distance <= Math.min(row, MAX_ABOVE_DISTANCE); distance += 1) {
-      if (this.readLabel(row - distance, column))
+      if (this.readLabel(row - distance, column)) {
         return this.readLabel(row - distance - level, column);
+      }
     }
     return undefined;
   }
